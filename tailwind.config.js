@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { palettes } = require('./src/constants/colors');
+
+module.exports = {
+  // Absolute, because the dev entry runs from its own folder.
+  content: [path.join(__dirname, 'src/**/*.tsx'), path.join(__dirname, 'dev/*.tsx')],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(palettes.light).map((role) => [role, `var(--${role})`])),
+    },
+    extend: {
+      borderRadius: { row: '12px', card: '18px', now: '20px', group: '22px', sheet: '26px' },
+    },
+  },
+};
