@@ -3,7 +3,7 @@ const { palettes } = require('./src/constants/colors');
 
 module.exports = {
   // Absolute, because the dev entry runs from its own folder.
-  content: [path.join(__dirname, 'src/**/*.tsx'), path.join(__dirname, 'dev/*.tsx')],
+  content: [path.join(__dirname, 'src/**/*.tsx')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -47,3 +47,9 @@ export function readStepLine(typed: string): StepLine {
     durationMin: sign ? -length : length,
   };
 }
+
+/** Reads a field of minutes, where "1h30" is as good as "90". Blank is 0, and anything else NaN. */
+export function readMinutes(typed: string): number {
+  const { name, durationMin = 0 } = readStepLine(typed);
+  return name ? NaN : durationMin;
+}

@@ -6,10 +6,11 @@ import {
   formatWeekdayTime,
   type ClockStyle,
 } from '@/helpers/formatTime';
+import { counted } from '@/helpers/text';
 import { MINUTE, clockShift, wallClock, type Instant } from '@/helpers/zone';
 
 import type { Step } from './records';
-import { countBack, startOf } from './timeline';
+import { countBack, startOf, totalMinutes } from './timeline';
 
 /** What steps count back from. A template has none, and shows offsets in place of clock times. */
 export interface Anchor extends ClockStyle {
@@ -21,6 +22,10 @@ export function startLine(minutes: number, anchor: Anchor | undefined): string {
   if (!anchor) return `Start ${formatDuration(minutes)} before`;
   return `Start by ${formatTimeBeside(anchor.target - minutes * MINUTE, anchor.target, anchor)}`;
 }
+
+/** "2 steps · 35 min". */
+export const sizeLine = (steps: readonly Step[]): string =>
+  `${counted(steps.length, 'step')} · ${formatDuration(totalMinutes(steps))}`;
 
 /** When each step runs, by step id: "17:25–17:45", or for a template "35 min before". */
 export function stepTimes(
@@ -37,6 +42,16 @@ export function stepTimes(
   return Object.fromEntries(
     countBack(steps, target).map(({ step, start, end }) => [step.id, describe(start, end)]),
   );
+}
+
+/** "1 of 2, 17:25–17:40". */
+export function placeLine(
+  steps: readonly Step[],
+  { id }: Step,
+  anchor: Anchor | undefined,
+): string {
+  const position = steps.findIndex((step) => step.id === id) + 1;
+  return position ? `${position} of ${steps.length}, ${stepTimes(steps, anchor)[id]}` : '';
 }
 
 /** What the rail says above a row. */

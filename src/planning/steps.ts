@@ -56,6 +56,14 @@ export function moved<T>(items: readonly T[], from: number, to: number): T[] {
   return result;
 }
 
+/** The next duration up or down: by ones up to five minutes, and by fives from there. */
+export function nudged(minutes: number, direction: 1 | -1): number {
+  const from = Math.round(minutes || 0);
+  const unit = from + direction > 5 ? 5 : 1;
+  const round = direction > 0 ? Math.ceil : Math.floor;
+  return Math.min(limits.stepMinutes, Math.max(1, round((from + direction) / unit) * unit));
+}
+
 export const stepNameProblem = (name: string): Problem =>
   requiredTextProblem(name, 'name', limits.stepName);
 

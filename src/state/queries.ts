@@ -1,9 +1,10 @@
 import type { ClockStyle } from '@/helpers/formatTime';
 import { folded } from '@/helpers/text';
 import { wallClock, type Day } from '@/helpers/zone';
-import { agendaOf, type Agenda } from '@/planning/plans';
+import { agendaOf, targetOf, type Agenda } from '@/planning/plans';
 import type { Plan, Preferences, ScheduledReminder, Step, Template } from '@/planning/records';
 import type { Owner } from '@/planning/steps';
+import { momentOf } from '@/planning/timeline';
 
 import { derived } from './cell';
 import type { Collections } from './collections';
@@ -18,6 +19,8 @@ export interface Queries extends Pick<Ticker, 'second' | 'minute' | 'zone'> {
   preferences(): Preferences;
   plan(id: string): Plan | undefined;
   agenda(): Agenda;
+  /** The active plan whose next step or target comes first. */
+  urgentPlan(): Plan | undefined;
   steps(owner: Owner): readonly Step[];
   template(id: string): Template | undefined;
   /** In order of name. */
@@ -33,6 +36,15 @@ export function createQueries(collections: Collections, { second, minute, zone }
   const sorted = derived(() => ({
     templates: templates.all().sort((a, b) => a.name.localeCompare(b.name)),
   }));
+
+  const agenda = derived(() => agendaOf(plans.all()));
+
+  function urgentPlan(): Plan | undefined {
+    const dues = agenda()
+      .current.filter((plan) => plan.status === 'active')
+      .map((plan) => ({ plan, ...momentOf(steps(`plan:${plan.id}`), targetOf(plan), minute()) }));
+    return dues.sort((a, b) => a.until - b.until)[0]?.plan;
+  }
 
   const knownActivities = derived(() => {
     const latestFirst = plans.all().sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
@@ -60,7 +72,8 @@ export function createQueries(collections: Collections, { second, minute, zone }
     clockStyle: derived(() => ({ zone: zone(), use24h: preferences.get().use24h })),
     preferences: preferences.get,
     plan: plans.find,
-    agenda: derived(() => agendaOf(plans.all())),
+    agenda,
+    urgentPlan,
     steps,
     template: templates.find,
     templates: () => sorted().templates,

@@ -30,8 +30,11 @@ export interface Shortfall {
 export interface ReminderUpkeep {
   /** Undefined until the phone has first answered. */
   permission(): Permission | undefined;
+  lacksPermission(): boolean;
   shortfall(): Shortfall;
   requestPermission(): Promise<void>;
+  /** Opens the system settings, or asks: they have no switch for an app that never has. */
+  changePermission(): Promise<void>;
   /** Brings the phone into line now, and again after every change that matters. */
   start(): void;
   stop(): void;
@@ -40,7 +43,7 @@ export interface ReminderUpkeep {
 export function createReminderUpkeep(
   { reminders: records }: Collections,
   read: Queries,
-  { reminders: scheduler, clock }: Device,
+  { reminders: scheduler, clock, openSystemSettings }: Device,
 ): ReminderUpkeep {
   const permission$ = observable<Permission | undefined>();
   const shortfall = cell<Shortfall>({ waiting: [], failed: [] });
@@ -114,6 +117,11 @@ export function createReminderUpkeep(
     retry = setTimeout(requestRun, RETRY_DELAY);
   }
 
+  async function requestPermission(): Promise<void> {
+    await scheduler.requestPermission().then((status) => permission$.set(status), retryLater);
+    requestRun();
+  }
+
   /** Changes exactly when the phone needs changing, which an edit to a draft does not. */
   const fingerprint$ = observable(() => {
     const { wanted, waiting, justDue } = allotmentAt(read.minute());
@@ -123,12 +131,11 @@ export function createReminderUpkeep(
 
   return {
     permission: () => permission$.get(),
+    lacksPermission: () => (permission$.get() ?? 'granted') !== 'granted',
     shortfall: shortfall.get,
-
-    async requestPermission() {
-      await scheduler.requestPermission().then((status) => permission$.set(status), retryLater);
-      requestRun();
-    },
+    requestPermission,
+    changePermission: async () =>
+      permission$.peek() === 'undetermined' ? requestPermission() : openSystemSettings(),
 
     start() {
       stopObserving ??= observe(fingerprint$, requestRun);

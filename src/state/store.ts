@@ -14,12 +14,13 @@ import { createTemplateActions, type TemplateActions } from './templateActions';
 import { createTicker } from './ticker';
 
 export type Reader = Queries &
-  Pick<ReminderUpkeep, 'permission' | 'shortfall'> &
+  Pick<ReminderUpkeep, 'permission' | 'lacksPermission' | 'shortfall'> &
   Pick<Persistence, 'lock' | 'isSaveFailing' | 'damagedCollections'>;
 
 interface Actions extends PlanActions, StepActions, TemplateActions {
   setPreferences(changes: Partial<Preferences>): void;
   requestPermission(): Promise<void>;
+  changePermission(): Promise<void>;
   acceptDamage(): void;
 }
 
@@ -45,6 +46,8 @@ export async function openStore(device: Device): Promise<Store> {
   const queries = createQueries(collections, ticker);
   const upkeep = createReminderUpkeep(collections, queries, device);
 
+  const { permission, lacksPermission, shortfall } = upkeep;
+
   const actions: Actions = {
     ...createPlanActions(collections, device),
     ...createStepActions(collections, device),
@@ -52,6 +55,7 @@ export async function openStore(device: Device): Promise<Store> {
     setPreferences: (changes) =>
       collections.preferences.set({ ...queries.preferences(), ...changes }),
     requestPermission: upkeep.requestPermission,
+    changePermission: upkeep.changePermission,
     acceptDamage,
   };
 
@@ -70,7 +74,7 @@ export async function openStore(device: Device): Promise<Store> {
   wake();
 
   return {
-    read: { ...queries, ...storage, permission: upkeep.permission, shortfall: upkeep.shortfall },
+    read: { ...queries, ...storage, permission, lacksPermission, shortfall },
     actions,
     wake,
     rest: ticker.stop,

@@ -4,7 +4,7 @@ import { toIso } from '@/helpers/zone';
 import { clockTimeOf } from '@/planning/plans';
 import type { Plan, Template } from '@/planning/records';
 import type { Owner } from '@/planning/steps';
-import { copyName, templateNamed } from '@/planning/templates';
+import { copyName, renameProblem, templateNamed } from '@/planning/templates';
 
 import type { Collections } from './collections';
 import { copySteps } from './stepActions';
@@ -44,11 +44,9 @@ export function createTemplateActions(collections: Collections, device: Device):
     },
 
     renameTemplate(template, name) {
-      const holder = templateNamed(templates.all(), name);
-      if (holder && holder.id !== template.id) {
-        return `You already have a template named “${holder.name}”.`;
-      }
-      templates.put({ ...template, name: name.trim() });
+      const problem = renameProblem(templates.all(), template, name);
+      if (!problem) templates.put({ ...template, name: name.trim() });
+      return problem;
     },
 
     duplicateTemplate(template) {

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+
+import { Button, RoundButton } from '@/components/Button';
+import { useAsk } from '@/components/Confirmation';
+import { IconLine } from '@/components/IconLine';
+import { Notice } from '@/components/Notice';
+import { useBeforeLeaving, useOnce } from '@/components/screenHooks';
+import { useToast } from '@/components/Toast';
+import { useStack } from '@/navigation/routes';
+import type { Plan } from '@/planning/records';
+import { useApp } from '@/state/context';
+
+import { PushedPage } from '../frame/PushedPage';
+import { StepEditor } from '../steps/StepEditor';
+import { Summary } from '../steps/Summary';
+import { SaveAsTemplateButton } from '../templates/SaveAsTemplateButton';
+import { DRAFT_STATUS } from './PlanRow';
+import { useActivate } from './useActivate';
+import { useTargetTexts } from './useTargetTexts';
+
+interface Props {
+  plan: Plan;
+  /** It had reminders until Edit was tapped, so leaving offers them again. */
+  wasActive: boolean;
+  onDelete(): void;
+}
+
+export function PlanEditor({ plan, wasActive, onDelete }: Props): ReactNode {
+  const { read } = useApp();
+  const navigation = useStack();
+  const ask = useAsk();
+  const toast = useToast();
+  const activate = useActivate(plan);
+  const activateOnce = useOnce(activate);
+  const { time, whenAndWhere } = useTargetTexts(plan);
+  const editDetails = (): void =>
+    navigation.navigate('PlanSheet', { purpose: 'edit', planId: plan.id });
+
+  useBeforeLeaving(() => {
+    if (read.plan(plan.id)?.status !== 'draft') return;
+    if (!wasActive)
+      return void toast({ text: 'Kept as a draft. It reminds you once you activate it.' });
+    return ask({
+      title: 'Reminders are off',
+      message: 'Editing turned this plan’s reminders off. Activate it to get them again.',
+      verb: 'Activate',
+      alternative: 'Leave as draft',
+    }).then((answer) => (answer === 'verb' ? activate() : answer === 'alternative'));
+  });
+
+  return (
+    <PushedPage
+      title="Edit plan"
+      corner={<RoundButton label="Delete plan" icon="trash" look="bare" onPress={onDelete} />}
+      footer={
+        <>
+          <SaveAsTemplateButton plan={plan} />
+          <Button
+            label="Activate"
+            icon="bell"
+            look="primary"
+            className="grow"
+            onPress={activateOnce}
+          />
+        </>
+      }
+    >
+      <StepEditor
+        owner={`plan:${plan.id}`}
+        targetTime={time}
+        header={
+          <>
+            {plan.status === 'past' && (
+              <Notice
+                icon="clock"
+                text="The target has passed. Pick a new one."
+                onPress={editDetails}
+              />
+            )}
+            <Summary
+              owner={`plan:${plan.id}`}
+              title={plan.title}
+              detail={whenAndWhere}
+              editLabel="change details"
+              onEdit={editDetails}
+            >
+              <IconLine icon="bell-slash" text={DRAFT_STATUS} />
+            </Summary>
+          </>
+        }
+      />
+    </PushedPage>
+  );
+}

@@ -1,0 +1,97 @@
+import { useObservable } from '@legendapp/state/react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { DragList } from '@/components/DragList';
+import { useToast } from '@/components/Toast';
+import { useStack } from '@/navigation/routes';
+import { railMarks, stepTimes } from '@/planning/rail';
+import { activity, moved, stepListProblem, type Owner } from '@/planning/steps';
+import { useApp } from '@/state/context';
+
+import { QuickAdd } from './QuickAdd';
+import { RailEnd } from './Rail';
+import { StepRow, type Preview } from './StepRow';
+import { useStepCommands } from './useStepCommands';
+import { useTimeline } from './useTimeline';
+
+interface Props {
+  owner: Owner;
+  header: ReactElement;
+  /** What the rail's last row says. */
+  targetTime?: string;
+}
+
+/** The step list of both editors. */
+export function StepEditor({ owner, header, targetTime }: Props): ReactNode {
+  const { device } = useApp();
+  const navigation = useStack();
+  const toast = useToast();
+  const { steps, anchor } = useTimeline(owner);
+  const commands = useStepCommands(owner, anchor);
+  const times = useMemo(() => stepTimes(steps, anchor), [steps, anchor]);
+  const marks = useMemo(() => railMarks(steps, anchor), [steps, anchor]);
+  const preview$: Preview = useObservable<Record<string, string>>({});
+  const [isTyping, setTyping] = useState(false);
+
+  // An Undo that outlived the editor could change a plan that is active again.
+  useEffect(() => () => toast((shown) => (shown?.undo ? undefined : shown)), [toast]);
+
+  function add(sheet: 'StepSheet' | 'TravelSheet'): void {
+    const noRoom = stepListProblem([...steps, activity('', 0, 0)], owner);
+    if (noRoom) toast({ text: noRoom });
+    else navigation.navigate(sheet, { owner });
+  }
+
+  return (
+    <DragList
+      items={steps}
+      header={<View className="gap-3 pb-3">{header}</View>}
+      renderItem={({ item, drag, isActive }) => {
+        const index = steps.indexOf(item);
+        return (
+          <StepRow
+            step={item}
+            times={times[item.id] ?? ''}
+            preview$={preview$}
+            isFirst={index === 0}
+            isLifted={isActive}
+            commands={commands}
+            onGrab={drag}
+            {...marks[index]}
+          />
+        );
+      }}
+      onHover={(from, to) => {
+        device.tick();
+        preview$.set(stepTimes(moved(steps, from, to), anchor));
+      }}
+      onDrop={(from, to) => {
+        if (steps[from]) commands.moveBy(steps[from], to - from);
+        preview$.set({});
+      }}
+      staysAtEnd={isTyping}
+      footer={
+        <>
+          <RailEnd time={targetTime} marks={marks.at(-1)} isFirst={steps.length === 0} />
+          <QuickAdd owner={owner} onTyping={setTyping} />
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              label="Add activity"
+              icon="plus"
+              className="grow"
+              onPress={() => add('StepSheet')}
+            />
+            <Button
+              label="Add travel"
+              icon="route"
+              className="grow"
+              onPress={() => add('TravelSheet')}
+            />
+          </View>
+        </>
+      }
+    />
+  );
+}
