@@ -16,13 +16,13 @@ interface Props extends PressableProps {
 /** A chosen chip has a ring as well as its colour. */
 export function Chip({ label, icon, isChosen, className = '', ...rest }: Props): ReactNode {
   const tone = isChosen ? 'accent' : 'body';
-  const fill = isChosen ? 'border-accentText bg-accentTint' : 'border-transparent bg-card';
+  const fill = isChosen ? 'border-accent bg-accentTint' : 'border-transparent bg-card';
   return (
     <Tap
       aria-label={label}
       aria-pressed={isChosen}
       accessibilityState={{ selected: isChosen }}
-      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-row border-2 px-2 py-1 ${fill} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-row border-2 px-0.5 py-1 ${fill} ${className}`}
       {...rest}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}

@@ -100,7 +100,7 @@ export function DragHandle({ onGrab, ...rest }: HandleProps): ReactNode {
       className="w-11 cursor-grab touch-none items-center justify-center"
       {...rest}
     >
-      <Icon name="grip-lines" tone="quiet" />
+      <Icon name="grip-lines" size={20} tone="quiet" />
     </View>
   );
 }

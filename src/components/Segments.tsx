@@ -26,11 +26,11 @@ export function Segments<Value extends string>(props: Props<Value>): ReactNode {
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          className={`grow items-center justify-center rounded-row px-3 ${option === value ? 'bg-accent' : ''}`}
+          className={`grow items-center justify-center rounded-row border-2 px-2 ${option === value ? 'border-accent bg-card' : 'border-transparent'}`}
         >
           <Text
             variant="label"
-            tone={option === value ? 'ink' : 'body'}
+            tone={option === value ? 'accent' : 'body'}
             className="min-w-14 text-center"
           >
             {options[option]}

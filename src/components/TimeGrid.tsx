@@ -34,7 +34,7 @@ export function TimeGrid({ time, use24h, onPick }: Props): ReactNode {
             label={formatClockTime(option, use24h).match(part)?.[0] ?? ''}
             aria-label={formatClockTime(option, use24h)}
             isChosen={option === time}
-            className="grow basis-[15%] !px-0"
+            className="grow basis-[15%]"
             onPress={() => onPick(option)}
           />
         ))}

@@ -31,7 +31,7 @@ export function PillBar({
 
   return (
     <View
-      className="absolute self-center rounded-full bg-card p-1"
+      className="absolute self-center rounded-full border border-divider bg-card p-1"
       style={[shadows.floating, { height: tabBar.height, bottom: insets.bottom + tabBar.gapBelow }]}
     >
       <View role="tablist" className="flex-1 flex-row">

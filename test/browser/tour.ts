@@ -42,6 +42,7 @@ export const tours = {
     await visit('plans');
     await app.tap('Past');
     await visit('past');
+    await app.tap('Current');
     await app.tap(/^In progress/);
     await visit('detail');
     await app.tap('Delete');

@@ -29,9 +29,14 @@ export function NowCard({ plan }: { plan: Plan }): ReactNode {
         </Text>
       </View>
       <View className="items-center">
-        <Countdown until={until} />
+        <View className="flex-row flex-wrap items-baseline justify-center gap-x-1.5">
+          <Countdown until={until} />
+          <Text variant="row" tone="ink">
+            {current ? 'left' : 'to go'}
+          </Text>
+        </View>
         <Text variant="caption" tone="ink" className="text-center">
-          {current ? after : `until you start, at ${nextTime}`}
+          {current ? after : `Starts at ${nextTime}`}
         </Text>
       </View>
       <Progress from={current?.start ?? Date.parse(plan.updatedAt)} until={until} />

@@ -75,7 +75,7 @@ export function PlanSheet({ route: { params }, navigation }: ScreenProps<'PlanSh
     >
       <Field
         label="Title"
-        placeholder="Flight, dinner, school run"
+        placeholder="e.g. Flight to Lisbon"
         autoFocus={!source}
         value={form.title}
         problem={titleProblem(form.title)}

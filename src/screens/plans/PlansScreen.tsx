@@ -43,7 +43,7 @@ export function PlansScreen(tab: BottomTabScreenProps<TabRoutes, 'Plans'>): Reac
   };
 
   return (
-    <TabPage title="Plans" plus={hasPlans ? newPlan : undefined}>
+    <TabPage title="Plans" plus={hasPlans ? newPlan : { ...newPlan, label: 'Add your first plan' }}>
       <FlatList
         data={plans}
         keyExtractor={(plan) => plan.id}

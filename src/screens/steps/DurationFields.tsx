@@ -71,7 +71,7 @@ export function DurationFields({ onChange, ...texts }: Props): ReactNode {
             key={minutes}
             label={formatDuration(minutes)}
             isChosen={minutes === total}
-            className="min-w-[22%] grow"
+            className="grow basis-[22%]"
             onPress={() => set(minutes)}
           />
         ))}

@@ -76,7 +76,7 @@ export function QuickAdd({ owner, onTyping }: Props): ReactNode {
         <View className="flex-row items-center gap-2">
           <Input
             label="Quick add"
-            placeholder="Shower 20"
+            placeholder="e.g. Shower 20"
             value={text}
             multiline
             numberOfLines={Math.min(4, breaksIn(text))}
@@ -108,6 +108,7 @@ export function QuickAdd({ owner, onTyping }: Props): ReactNode {
               <Chip
                 key={id}
                 icon="clock-rotate-left"
+                className="px-2.5"
                 label={reading(name, durationMin)}
                 onPress={() => {
                   const problem = add(name, durationMin);

@@ -35,10 +35,10 @@ export function ReminderFields({ remind, leadMin, onChange }: Props): ReactNode 
         {leads.map((lead) => (
           <Chip
             key={lead}
-            label={String(lead)}
+            label={`${lead} min`}
             aria-label={`${lead} min before`}
             isChosen={remind && lead === leadMin}
-            className="grow basis-11"
+            className="grow"
             onPress={() => onChange({ remind: true, leadMin: lead })}
           />
         ))}

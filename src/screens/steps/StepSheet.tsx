@@ -37,7 +37,7 @@ export function StepSheet({ route }: ScreenProps<'StepSheet'>): ReactNode {
     >
       <Field
         label="Name"
-        placeholder="Shower"
+        placeholder="What you will do"
         autoFocus={!step && !typedName}
         value={values.name}
         problem={stepNameProblem(values.name)}

@@ -62,7 +62,7 @@ export function TravelSheet({ route }: ScreenProps<'TravelSheet'>): ReactNode {
     >
       <Field
         label="From"
-        placeholder="Home"
+        placeholder="Where you leave from"
         value={origin.label}
         problem={placeProblem(origin.label)}
         onChangeText={(text) => reroute({ origin: typedPlace(text) })}
@@ -82,7 +82,7 @@ export function TravelSheet({ route }: ScreenProps<'TravelSheet'>): ReactNode {
       </Field>
       <Field
         label="To"
-        placeholder="Airport"
+        placeholder="Where you are going"
         value={destination.label}
         problem={placeProblem(destination.label)}
         onChangeText={(text) => reroute({ destination: typedPlace(text) })}
