@@ -83,7 +83,7 @@ function Dialog({
             role="alertdialog"
             aria-label={title}
             onAccessibilityEscape={cancel}
-            className="max-h-full w-full max-w-[340px] rounded-sheet bg-inset"
+            className="max-h-full w-full max-w-[340px] rounded-sheet border border-divider bg-inset"
             style={shadows.floating}
           >
             <ScrollView bounces={false} contentContainerClassName="gap-2 p-5">

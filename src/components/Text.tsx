@@ -44,7 +44,7 @@ export function Text({
 }: Props): ReactNode {
   return (
     <NativeText
-      className={`${variants[variant]} ${tones[tone]} ${className}`}
+      className={`min-w-0 max-w-full ${variants[variant]} ${tones[tone]} ${className}`}
       style={tabularFigures}
       maxFontSizeMultiplier={2}
       {...rest}

@@ -126,3 +126,15 @@ export const tours = {
 
 /** Waits until sheets and the tab pill have stopped moving. */
 export const settle = (page) => page.waitForTimeout(500);
+
+/** A browser has no text size setting that reaches the app, so this scales each size by 1.5. */
+export async function withLargeText(page, look) {
+  const rules = Array.from(
+    { length: 40 },
+    (_, size) => `[class~="text-[${size}px]"] { font-size: ${size * 1.5}px !important }`,
+  );
+  const style = await page.addStyleTag({ content: rules.join('\n') });
+  const seen = await look();
+  await style.evaluate((element) => element.remove());
+  return seen;
+}

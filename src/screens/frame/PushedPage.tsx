@@ -27,7 +27,7 @@ export function PushedPage({ title, corner, footer, children }: Props): ReactNod
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
       <View className="flex-row items-center p-1.5">
         <RoundButton label="Back" icon="chevron-left" look="bare" onPress={goBack} />
-        <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+        <Text role="heading" variant="title" numberOfLines={1} className="flex-1 pr-3">
           {title}
         </Text>
         {corner}

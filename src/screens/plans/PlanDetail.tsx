@@ -60,9 +60,7 @@ export function PlanDetail({ plan, onDelete }: { plan: Plan; onDelete(): void })
             {isActive && <NowCard plan={plan} />}
             <Card className="gap-1.5 px-4">
               <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-                <Text variant="subtitle" className="max-w-full">
-                  {startLine(totalMinutes(steps), anchor)}
-                </Text>
+                <Text variant="subtitle">{startLine(totalMinutes(steps), anchor)}</Text>
                 <Text variant="tag" tone="quiet">
                   {sizeLine(steps)}
                 </Text>

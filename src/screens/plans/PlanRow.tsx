@@ -41,16 +41,12 @@ export function PlanRow({ plan, day }: { plan: Plan; day: Day }): ReactNode {
       onDelete={deletePlan}
       className="gap-1 bg-inset p-3"
     >
-      <View className="flex-row items-start gap-3">
-        <Text variant="row" className="flex-1">
-          {plan.title}
-        </Text>
-        <Text variant="row" className="max-w-[50%] text-right">
-          {time}
-        </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="row">{plan.title}</Text>
+        <Text variant="row">{time}</Text>
       </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="caption" tone={status ? 'accent' : 'body'} className="max-w-full">
+        <Text variant="caption" tone={status ? 'accent' : 'body'}>
           {start}
         </Text>
         <Text variant="detail" tone="quiet">

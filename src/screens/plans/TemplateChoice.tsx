@@ -38,9 +38,7 @@ export function TemplateChoice({ chosen, onChoose }: Props): ReactNode {
                 {isChosen && <Icon name="check" size={11} tone="ink" />}
               </View>
               <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
-                <Text variant="label" className="max-w-full">
-                  {template?.name ?? 'Blank'}
-                </Text>
+                <Text variant="label">{template?.name ?? 'Blank'}</Text>
                 <Text variant="detail" tone="quiet">
                   {template ? sizeLine(read.steps(`template:${template.id}`)) : 'Add your own'}
                 </Text>

@@ -81,7 +81,7 @@ export function RailEnd({ time, marks, isFirst }: EndProps): ReactNode {
         >
           <Text variant="row">Target</Text>
           {time && (
-            <Text variant="row" tone="accent" className="max-w-full">
+            <Text variant="row" tone="accent">
               {time}
             </Text>
           )}

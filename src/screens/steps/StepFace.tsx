@@ -36,7 +36,7 @@ export function StepFace({ step, times, tone }: Props): ReactNode {
           {step.name}
         </Text>
         <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="caption" tone={tone ?? 'accent'} className="max-w-full">
+          <Text variant="caption" tone={tone ?? 'accent'}>
             {times}
           </Text>
           <Text variant="detail" tone={tone ?? 'quiet'}>
