@@ -39,6 +39,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'rules',
+      fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask', 'nextTick'] },
       testMatch: ['<rootDir>/test/rules/**/*.test.ts'],
       transform: {
         '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],

@@ -38,8 +38,8 @@ function Workbench(): ReactNode {
   return (
     <div className="workbench">
       <div className="phone">
-        <App device={device} />
         <DueReminders reminders={reminders} />
+        <App device={device} />
       </div>
       <DevPanel clock={clock} reminders={reminders} />
     </div>

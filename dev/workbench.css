@@ -6,9 +6,10 @@
 }
 
 .phone {
-  position: relative;
   display: flex;
   flex: 1;
+  flex-direction: column;
+  min-width: 0;
   overflow: clip;
 }
 
@@ -62,25 +63,18 @@
   color: #11111b;
 }
 
+/* Over the app rather than on it, so that a banner left there never hides a button. */
 .tray {
-  position: absolute;
-  inset: 8px 8px auto;
-  display: grid;
+  background: #11111b;
 }
 
-/* Stacked as on a phone, with the latest on top. */
 .banner {
   display: flex;
-  grid-area: 1 / 1;
-  border-radius: 18px;
+  margin: 6px;
+  border-radius: 22px;
   background: #45475a;
-  box-shadow: 0 8px 20px rgb(0 0 0 / 30%);
   color: #fff;
   font-size: 14px;
-}
-
-.banner:first-child {
-  z-index: 1;
 }
 
 .banner button {

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   CardStyleInterpolators,
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
-import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import { Easing, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Easing } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { TapShield } from '@/components/TapShield';
@@ -17,6 +16,7 @@ import { RenameTemplateSheet, SaveTemplateSheet } from '@/screens/templates/name
 import { TemplateEditor } from '@/screens/templates/TemplateEditor';
 
 import type { Routes } from './routes';
+import { Scene } from './Scene';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
@@ -33,22 +33,13 @@ const sheetOptions: StackNavigationOptions = {
   },
 };
 
-/** Keeps a keyboard's focus out of the screens that are behind another. */
-function InertWhenBehind({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View className="flex-1" {...{ inert: !useIsFocused() }}>
-      {children}
-    </View>
-  );
-}
-
 // `getComponent` leaves each screen's modules unloaded until it first opens.
 export const Screens = memo(function Screens(): ReactNode {
   const stillness = useReducedMotion() ? ({ animation: 'none' } as const) : undefined;
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...stillness }}
-      screenLayout={({ children }) => <InertWhenBehind>{children}</InertWhenBehind>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       layout={({ children, state }) => (
         <>
           {children}

@@ -7,12 +7,17 @@ import { TemplatesScreen } from '@/screens/templates/TemplatesScreen';
 
 import { PillBar } from './PillBar';
 import type { TabRoutes } from './routes';
+import { Scene } from './Scene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <PillBar {...bar} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene hidesBehind>{children}</Scene>}
+      tabBar={(bar) => <PillBar {...bar} />}
+    >
       <Tab.Screen name="Plans" component={PlansScreen} />
       <Tab.Screen name="Templates" getComponent={() => TemplatesScreen} />
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />

@@ -192,10 +192,10 @@ export function timelineScenarios(test) {
     await quickAdd(app, 'Shower');
     await app.holds('Name', 'Shower');
     await app.fill('Name', 'Bus 42');
-    await app.tap('30 min');
-    await app.tap('Longer');
+    await app.tap('45 min');
+    await app.tap('Shorter');
     await app.tap('Save');
-    await showsRows(app, 'Bus 42, 17:25–18:00');
+    await showsRows(app, 'Bus 42, 17:20–18:00');
   });
 
   test('pasted lines add a step each, and a bad one stays to be mended', async ({ app }) => {

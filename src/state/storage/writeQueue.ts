@@ -3,9 +3,10 @@ import { observable } from '@legendapp/state';
 import { SECOND } from '@/helpers/zone';
 
 const RETRY_DELAY = 3 * SECOND;
+/** Each write holds a whole collection, so a disk that stays full must not pile them up. */
+const MOST_WAITING_PER_NAME = 4;
 
 export interface WriteQueue {
-  /** Puts a write last in line, in place of any that is still waiting under the same name. */
   add(name: string, write: () => Promise<void>): void;
   isFailing(): boolean;
   stop(): void;
@@ -13,7 +14,7 @@ export interface WriteQueue {
 
 /** Runs writes in order. One that fails is tried again, and holds back all that come after it. */
 export function createWriteQueue(): WriteQueue {
-  const waiting = new Map<string, () => Promise<void>>();
+  const waiting = new Set<{ name: string; write(): Promise<void> }>();
   const isFailing$ = observable(false);
   let isDraining = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -23,9 +24,9 @@ export function createWriteQueue(): WriteQueue {
     isDraining = true;
     clearTimeout(retry);
     try {
-      for (const [name, write] of waiting) {
-        await write();
-        if (waiting.get(name) === write) waiting.delete(name);
+      for (const entry of waiting) {
+        await entry.write();
+        waiting.delete(entry);
       }
     } catch {
       retry = setTimeout(drain, RETRY_DELAY);
@@ -36,8 +37,9 @@ export function createWriteQueue(): WriteQueue {
 
   return {
     add(name, write) {
-      waiting.delete(name);
-      waiting.set(name, write);
+      waiting.add({ name, write });
+      const namesakes = [...waiting].filter((entry) => entry.name === name);
+      for (const outdated of namesakes.slice(0, -MOST_WAITING_PER_NAME)) waiting.delete(outdated);
       void drain();
     },
     isFailing: () => isFailing$.get(),
