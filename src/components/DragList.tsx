@@ -75,6 +75,7 @@ export function DragList<Item extends { id: string }>(props: Props<Item>): React
       activationDistance={5}
       autoscrollThreshold={48}
       animationConfig={QUICK_SETTLE}
+      initialNumToRender={8}
       updateCellsBatchingPeriod={10}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.container}

@@ -25,15 +25,14 @@ export function ownerIds(owner: Owner): Pick<Step, 'planId' | 'templateId'> {
     : { planId: null, templateId: id };
 }
 
-/** Gives steps to an owner, in the order listed. */
-export function placeSteps(steps: readonly LooseStep[], owner: Owner): Step[] {
+/** Gives steps to an owner, in the order listed. One that is in its place stays the same object. */
+export function placeSteps(steps: readonly (Step | LooseStep)[], owner: Owner): Step[] {
   const ids = ownerIds(owner);
-  return steps.map((step, order) => ({
-    ...step,
-    ...ids,
-    order,
-    ...(ids.templateId && step.travel && { travel: withoutCurrentPosition(step.travel) }),
-  }));
+  return steps.map((step, order) => {
+    if ('order' in step && step.order === order && ownerOf(step) === owner) return step;
+    const travel = ids.templateId && step.travel && withoutCurrentPosition(step.travel);
+    return { ...step, ...ids, order, ...(travel && { travel }) };
+  });
 }
 
 export const activity = (name: string, durationMin: number, leadMin: number): StepContent => ({

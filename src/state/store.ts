@@ -28,7 +28,7 @@ interface Actions extends PlanActions, StepActions, TemplateActions {
 export interface Store {
   read: Reader;
   actions: Actions;
-  /** For each return to the foreground: catches up with the time, the zone and the phone. */
+  /** For the launch and each foreground: catches up with the time, the zone and the phone. */
   wake(): void;
   rest(): void;
   close(): void;
@@ -66,17 +66,16 @@ export async function openStore(device: Device): Promise<Store> {
     if (isDue) actions.refilePlans(now);
   }
 
-  function wake(): void {
-    ticker.start(refileIfDue);
-    // A locked store is empty, and the phone's reminders may be all that the user has left.
-    if (!storage.lock) upkeep.start();
-  }
-  wake();
+  refileIfDue(device.clock.now());
 
   return {
     read: { ...queries, ...storage, permission, lacksPermission, shortfall },
     actions,
-    wake,
+    wake() {
+      ticker.start(refileIfDue);
+      // A locked store is empty, and the phone's reminders may be all that the user has left.
+      if (!storage.lock) upkeep.start();
+    },
     rest: ticker.stop,
     close() {
       ticker.stop();

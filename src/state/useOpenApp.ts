@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Device } from '@/device/Device';
@@ -9,30 +9,30 @@ import { openStore, type Store } from './store';
 
 /** Opens the store and wakes it with the app. Undefined until loading has ended. */
 export function useOpenApp(device: Device): OpenApp | undefined {
-  const [app, setApp] = useState<OpenApp>();
+  const [store, setStore] = useState<Store>();
   const [attempt, reopen] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
-    let store: Store | undefined;
     let isWanted = true;
-    const startFresh = (): Promise<void> => erase(device.disk).then(reopen);
+    const opening = openStore(device);
+    void opening.then((opened) => isWanted && setStore(opened));
+    return () => {
+      isWanted = false;
+      void opening.then((opened) => opened.close());
+    };
+  }, [device, attempt]);
 
-    void openStore(device).then((opened) => {
-      if (!isWanted) return opened.close();
-      store = opened;
-      setApp({ read: store.read, actions: store.actions, device, reopen, startFresh });
-    });
+  useEffect(() => {
+    store?.wake();
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') store?.wake();
       if (state === 'background') store?.rest();
     });
+    return () => subscription.remove();
+  }, [store]);
 
-    return () => {
-      isWanted = false;
-      subscription.remove();
-      store?.close();
-    };
-  }, [device, attempt]);
-
-  return app;
+  return useMemo(() => {
+    const startFresh = (): Promise<void> => erase(device.disk).then(reopen);
+    return store && { read: store.read, actions: store.actions, device, reopen, startFresh };
+  }, [store, device]);
 }

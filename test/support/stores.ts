@@ -11,7 +11,7 @@ export const holdsFor = (property, numRuns = 300) =>
 
 /** Lets writes and reminders catch up. Needs Jest's fake timers. */
 export async function settle(ms = 0) {
-  const slices = ms ? 20 : 1;
+  const slices = ms ? 20 : 2;
   for (let slice = 0; slice < slices; slice++) {
     await setImmediate();
     jest.advanceTimersByTime(ms / slices);
@@ -21,6 +21,7 @@ export async function settle(ms = 0) {
 
 export async function launch(device) {
   const store = await openStore(device);
+  store.wake();
   await settle();
   return { ...store, device };
 }

@@ -77,7 +77,7 @@ export function PlanDetail({ plan, onDelete }: { plan: Plan; onDelete(): void })
         renderItem={({ item, index }) => (
           <ProgressRow
             step={item}
-            times={times[item.id] ?? ''}
+            times={times[item.id]}
             progress={index < passed ? 'passed' : item === current?.step ? 'current' : 'ahead'}
             isFirst={index === 0}
             {...marks[index]}

@@ -18,7 +18,7 @@ const looks = {
 
 interface Props extends RailMarks {
   step: Step;
-  times: string;
+  times: string | undefined;
   progress: keyof typeof looks;
   isFirst: boolean;
 }

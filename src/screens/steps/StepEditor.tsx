@@ -12,7 +12,7 @@ import { useApp } from '@/state/context';
 
 import { QuickAdd } from './QuickAdd';
 import { RailEnd } from './Rail';
-import { StepRow, type Preview } from './StepRow';
+import { RowTimesContext, StepRow } from './StepRow';
 import { useStepCommands } from './useStepCommands';
 import { useTimeline } from './useTimeline';
 
@@ -30,9 +30,12 @@ export function StepEditor({ owner, header, targetTime }: Props): ReactNode {
   const toast = useToast();
   const { steps, anchor } = useTimeline(owner);
   const commands = useStepCommands(owner, anchor);
-  const times = useMemo(() => stepTimes(steps, anchor), [steps, anchor]);
   const marks = useMemo(() => railMarks(steps, anchor), [steps, anchor]);
-  const preview$: Preview = useObservable<Record<string, string>>({});
+  const preview$ = useObservable<Record<string, string>>({});
+  const times = useMemo(
+    () => ({ saved: stepTimes(steps, anchor), preview$ }),
+    [steps, anchor, preview$],
+  );
   const [isTyping, setTyping] = useState(false);
 
   // An Undo that outlived the editor could change a plan that is active again.
@@ -45,53 +48,53 @@ export function StepEditor({ owner, header, targetTime }: Props): ReactNode {
   }
 
   return (
-    <DragList
-      items={steps}
-      header={<View className="gap-3 pb-3">{header}</View>}
-      renderItem={({ item, drag, isActive }) => {
-        const index = steps.indexOf(item);
-        return (
-          <StepRow
-            step={item}
-            times={times[item.id] ?? ''}
-            preview$={preview$}
-            isFirst={index === 0}
-            isLifted={isActive}
-            commands={commands}
-            onGrab={drag}
-            {...marks[index]}
-          />
-        );
-      }}
-      onHover={(from, to) => {
-        device.tick();
-        preview$.set(stepTimes(moved(steps, from, to), anchor));
-      }}
-      onDrop={(from, to) => {
-        if (steps[from]) commands.moveBy(steps[from], to - from);
-        preview$.set({});
-      }}
-      staysAtEnd={isTyping}
-      footer={
-        <>
-          <RailEnd time={targetTime} marks={marks.at(-1)} isFirst={steps.length === 0} />
-          <QuickAdd owner={owner} onTyping={setTyping} />
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              label="Add activity"
-              icon="plus"
-              className="grow"
-              onPress={() => add('StepSheet')}
+    <RowTimesContext value={times}>
+      <DragList
+        items={steps}
+        header={<View className="gap-3 pb-3">{header}</View>}
+        renderItem={({ item, drag, isActive }) => {
+          const index = steps.indexOf(item);
+          return (
+            <StepRow
+              step={item}
+              isFirst={index === 0}
+              isLifted={isActive}
+              commands={commands}
+              onGrab={drag}
+              {...marks[index]}
             />
-            <Button
-              label="Add travel"
-              icon="route"
-              className="grow"
-              onPress={() => add('TravelSheet')}
-            />
-          </View>
-        </>
-      }
-    />
+          );
+        }}
+        onHover={(from, to) => {
+          device.tick();
+          preview$.set(stepTimes(moved(steps, from, to), anchor));
+        }}
+        onDrop={(from, to) => {
+          if (steps[from]) commands.moveBy(steps[from], to - from);
+          preview$.set({});
+        }}
+        staysAtEnd={isTyping}
+        footer={
+          <>
+            <RailEnd time={targetTime} marks={marks.at(-1)} isFirst={steps.length === 0} />
+            <QuickAdd owner={owner} onTyping={setTyping} />
+            <View className="flex-row flex-wrap gap-2">
+              <Button
+                label="Add activity"
+                icon="plus"
+                className="grow"
+                onPress={() => add('StepSheet')}
+              />
+              <Button
+                label="Add travel"
+                icon="route"
+                className="grow"
+                onPress={() => add('TravelSheet')}
+              />
+            </View>
+          </>
+        }
+      />
+    </RowTimesContext>
   );
 }

@@ -14,7 +14,10 @@ const modeIcons: Record<TravelMode, IconName> = {
 };
 
 /** A step as a screen reader says it. */
-export function stepSentence({ name, durationMin, remind, leadMin }: Step, times: string): string {
+export function stepSentence(
+  { name, durationMin, remind, leadMin }: Step,
+  times: string | undefined,
+): string {
   const lead = leadMin ? `${formatDuration(leadMin)} ahead` : 'at the start';
   return `${name}, ${times}, ${formatDuration(durationMin)}, ${remind ? `reminder ${lead}` : 'no reminder'}`;
 }

@@ -1,7 +1,7 @@
 import type { Observable } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
-import { memo, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { createContext, memo, use, type ReactNode } from 'react';
+import { View, type AccessibilityActionEvent, type PressableProps } from 'react-native';
 
 import { DragHandle } from '@/components/DragList';
 import { Tap } from '@/components/Tap';
@@ -13,8 +13,16 @@ import { RailNotes, RailStop } from './Rail';
 import { StepFace, stepSentence } from './StepFace';
 import type { StepCommands } from './useStepCommands';
 
-/** During a drag, the times that each step would have after the drop, by step id. */
-export type Preview = Observable<Record<string, string>>;
+type TimesById = Record<string, string>;
+
+interface RowTimes {
+  saved: TimesById;
+  /** During a drag, the times that a drop would give. Otherwise empty. */
+  preview$?: Observable<TimesById>;
+}
+
+/** One edit can change the times of all fifty rows, so they go past the rows to the parts that show them. */
+export const RowTimesContext = createContext<RowTimes>({ saved: {} });
 
 const moveActions = [
   { name: 'moveUp', label: 'Move up' },
@@ -23,8 +31,6 @@ const moveActions = [
 
 interface Props extends RailMarks {
   step: Step;
-  times: string;
-  preview$: Preview;
   isFirst: boolean;
   isLifted: boolean;
   commands: StepCommands;
@@ -32,7 +38,7 @@ interface Props extends RailMarks {
 }
 
 export const StepRow = memo(function StepRow(props: Props): ReactNode {
-  const { step, times, isFirst, isLifted, commands, onGrab, newDay, clockChange } = props;
+  const { step, isFirst, isLifted, commands, onGrab, newDay, clockChange } = props;
   const movable = {
     accessibilityActions: moveActions,
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
@@ -47,14 +53,14 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
           className={`select-none flex-row rounded-2xl border-2 bg-card ${isLifted ? 'border-accent' : 'border-card'}`}
           style={isLifted ? shadows.floating : shadows.card}
         >
-          <Tap
-            aria-label={stepSentence(step, times)}
+          <SpokenTap
+            step={step}
             onPress={() => commands.open(step)}
             className="flex-1 flex-row items-center gap-2.5 py-2 pl-2.5"
             {...movable}
           >
-            <StepFace step={step} times={<LiveTimes {...props} />} />
-          </Tap>
+            <StepFace step={step} times={<LiveTimes step={step} />} />
+          </SpokenTap>
           <DragHandle aria-label={`Reorder ${step.name}`} onGrab={onGrab} {...movable} />
         </View>
       </RailStop>
@@ -62,14 +68,20 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
   );
 });
 
+function SpokenTap({ step, ...tap }: Pick<Props, 'step'> & PressableProps): ReactNode {
+  return <Tap aria-label={stepSentence(step, use(RowTimesContext).saved[step.id])} {...tap} />;
+}
+
 /** The only part of a row that renders as a drag goes by. */
-function LiveTimes({ preview$, step, times }: Props): ReactNode {
-  return useValue(() => preview$[step.id]?.get() ?? times);
+function LiveTimes({ step: { id } }: Pick<Props, 'step'>): ReactNode {
+  const { saved, preview$ } = use(RowTimesContext);
+  return useValue(() => preview$?.[id]?.get() ?? saved[id]);
 }
 
 /** A day's divider would travel with its row and mislead, so it hides during a drag. */
-function RestingNotes({ preview$, step, newDay, clockChange, isFirst }: Props): ReactNode {
-  const isDragging = useValue(() => preview$[step.id]?.get() !== undefined);
+function RestingNotes({ step, newDay, clockChange, isFirst }: Props): ReactNode {
+  const { preview$ } = use(RowTimesContext);
+  const isDragging = useValue(() => preview$?.[step.id]?.get() !== undefined);
   return (
     <View style={{ opacity: isDragging ? 0 : 1 }}>
       <RailNotes newDay={newDay} clockChange={clockChange} isFirst={isFirst} />

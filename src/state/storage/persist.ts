@@ -22,6 +22,10 @@ export interface Persistence {
   stop(): void;
 }
 
+/** Lets the screen answer a tap before years of plans are turned into text. */
+const afterDrawing = <T>(value: T): Promise<T> =>
+  new Promise((resolve) => setTimeout(() => resolve(value)));
+
 /** Saves each collection, whole, after every change. Under a lock it writes nothing. */
 export async function persist(
   collections: Collections,
@@ -49,7 +53,10 @@ export async function persist(
     const plugin = observablePersistAsyncStorage({ AsyncStorage: guard as AsyncStorageStatic });
 
     for (const name of collectionNames) {
-      const transform = { load: () => undefined, save: () => storedShapes[name](collections) };
+      const transform = {
+        load: () => undefined,
+        save: () => afterDrawing(storedShapes[name](collections)),
+      };
       const sync$ = syncObservable<unknown>(collections[name].value$, {
         persist: { name, plugin, transform },
       });
