@@ -42,7 +42,7 @@ module.exports = {
       fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask', 'nextTick'] },
       testMatch: ['<rootDir>/test/rules/**/*.test.ts'],
       transform: {
-        '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+        '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'], caller: { engine: 'hermes' } }],
       },
     },
     phone('ios'),

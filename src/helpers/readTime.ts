@@ -20,7 +20,7 @@ export function readClockTime(typed: string): Outcome<ClockTime> {
 }
 
 /** Reads "90", "1.5" or "1,5". Blank is 0, and anything else NaN. */
-export function readNumber(typed: string): number {
+function readNumber(typed: string): number {
   const text = withAsciiDigits(typed)
     .trim()
     .replace(/^([1-9]),(\d{3})$/, '$1$2');

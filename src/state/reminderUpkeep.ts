@@ -125,8 +125,8 @@ export function createReminderUpkeep(
   /** Changes exactly when the phone needs changing, which an edit to a draft does not. */
   const fingerprint$ = observable(() => {
     const { wanted, waiting, justDue } = allotmentAt(read.minute());
-    const texts = wanted.map((reminder) => reminderText(reminder, read.clockStyle()));
-    return JSON.stringify([texts, [wanted, waiting, justDue].map((group) => group.map(idOf))]);
+    const ids = [wanted, waiting, justDue].map((group) => group.map(idOf));
+    return JSON.stringify([ids, wanted.map(({ plan }) => plan.updatedAt), read.clockStyle()]);
   });
 
   return {

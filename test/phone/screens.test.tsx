@@ -40,6 +40,17 @@ describe('the timeline', () => {
     },
   );
 
+  appTest('class names and inline styles both reach a row', async ({ app }) => {
+    await openDinner(app);
+    expect(screen.getByText('17:25–17:45')).toHaveStyle({
+      color: '#9e3800',
+      fontSize: 14,
+      fontVariant: ['tabular-nums'],
+    });
+    expect(app.control(/^Shower,/)).toHaveStyle({ minHeight: 44, flexDirection: 'row' });
+    expect(app.field('Quick add')).toHaveStyle({ backgroundColor: '#ffffff' });
+  });
+
   appTest('a screen reader moves a step and hears its new place', async ({ app }) => {
     await openDinner(app);
     await app.does(() =>

@@ -1,2 +1,2 @@
-// Class names become styles in Metro, which Jest does not run.
+// Stands in for a CSS import. nativeStyles.ts registers the styles.
 module.exports = {};

@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { AppState, StatusBar } from 'react-native';
+import { AppState, StatusBar, StyleSheet } from 'react-native';
 
 import { App } from '@/App';
 
 import { fakeDevice } from './fakeDevice';
+import './nativeStyles';
 
 const CONTROL = /^(button|tab|radio|switch)$/;
 
@@ -72,15 +73,19 @@ function driver() {
     eventually: (read, wanted) => waitFor(async () => expect(await read()).toEqual(wanted)),
     pending: () => app.device.reminders.list(),
     storedText: (key) => app.device.disk.rows.get(key) ?? null,
-    isDark: () => screen.UNSAFE_getByType(StatusBar).props.barStyle === 'light-content',
+    isDark: () =>
+      screen.UNSAFE_getByType(StatusBar).props.barStyle === 'light-content' &&
+      StyleSheet.flatten(screen.getAllByRole('heading')[0].props.style).color === '#ffffff',
   };
   return app;
 }
 
-/** A test that is handed the app's driver, as the browser's is. */
+/** A test that is handed the app's driver, as the browser's is, and fails on anything logged. */
 export function appTest(name, run) {
-  test(name, () => {
+  test(name, async () => {
+    const spies = ['log', 'warn', 'error'].map((level) => jest.spyOn(console, level).mockClear());
     jest.useFakeTimers();
-    return run({ app: driver() });
+    await run({ app: driver() });
+    for (const spy of spies) expect(spy).not.toHaveBeenCalled();
   });
 }

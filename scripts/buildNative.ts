@@ -1,8 +1,12 @@
-// Fails when a native export holds anything from dev/ or test/. Its source maps list every module.
+// Exports the release for both phones, and fails if it holds anything from dev/ or test/.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 
+import { expoExport } from './expoExport';
+
 const readJson = (path: string) => JSON.parse(readFileSync(`dist/${path}`, 'utf8'));
+
+expoExport('.', '--platform ios --platform android --source-maps');
 
 for (const platform of ['ios', 'android']) {
   const { bundle } = readJson('metadata.json').fileMetadata[platform];
