@@ -6,6 +6,8 @@ module.exports = {
   content: [path.join(__dirname, 'src/**/*.tsx')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element carries fifty variables, and each change of screen restyles them all.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

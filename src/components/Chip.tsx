@@ -26,7 +26,7 @@ export function Chip({ label, icon, isChosen, className = '', ...rest }: Props):
       {...rest}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="caption" tone={tone} className="shrink">
+      <Text variant="caption" tone={tone} className="shrink text-center">
         {label}
       </Text>
     </Tap>

@@ -36,7 +36,8 @@ export function Input({
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.quiet}
       cursorColor={colors.accentText}
-      onSubmitEditing={form?.save}
+      submitBehavior={form && 'submit'}
+      onSubmitEditing={() => form?.advance(input)}
       onFocus={(event) => {
         form?.reveal(input.current);
         onFocus?.(event);

@@ -50,7 +50,16 @@ export function Sheet({ title, isChanged, result, onSave, children }: Props): Re
     return ask({ title: 'Discard changes?', message, verb: 'Discard', isDestructive: true });
   });
 
-  const report: Form['report'] = (input, problem) => void problems.set(input, problem);
+  const form: Form = {
+    wasRefused,
+    reveal,
+    report: (input, problem) => void problems.set(input, problem),
+    advance(from) {
+      const inputs = [...problems.keys()];
+      const next = inputs[inputs.indexOf(from) + 1];
+      return next ? next.current?.focus() : save();
+    },
+  };
 
   return (
     <SheetPanel label={title} onDismiss={close}>
@@ -63,7 +72,7 @@ export function Sheet({ title, isChanged, result, onSave, children }: Props): Re
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" bounces={false} {...scrollProps}>
         <View ref={contentRef} collapsable={false} className="gap-4 px-4 pb-4 pt-2">
-          <FormContext value={{ wasRefused, report, reveal, save }}>{children}</FormContext>
+          <FormContext value={form}>{children}</FormContext>
         </View>
       </ScrollView>
       {result && (

@@ -10,7 +10,8 @@ export interface Form {
   report(input: RefObject<TextInput | null>, problem: Problem): void;
   /** Scrolls an input clear of the keyboard. */
   reveal(input: TextInput | null): void;
-  save(): void;
+  /** Enter: on to the next input or, from the last, Save. */
+  advance(from: RefObject<TextInput | null>): void;
 }
 
 export const FormContext = createContext<Form | undefined>(undefined);

@@ -16,15 +16,18 @@ export function useOnce(action: () => unknown): () => Promise<void> {
   };
 }
 
-/** Runs however the screen is left. To hold it, return a promise of whether it may go. */
-export function useBeforeLeaving(check: () => Promise<unknown> | undefined): void {
+/** Runs checks in turn, however the screen is left. One holds it by promising whether it may go. */
+export function useBeforeLeaving(...checks: (() => Promise<unknown> | undefined)[]): void {
   const navigation = useNavigation();
   useEffect(() =>
     navigation.addListener('beforeRemove', async (event) => {
-      const mayLeave = check();
-      if (!mayLeave) return;
-      event.preventDefault();
-      if (await mayLeave) navigation.dispatch(event.data.action);
+      for (const check of checks) {
+        const mayLeave = check();
+        if (!mayLeave) continue;
+        event.preventDefault();
+        if (!(await mayLeave)) return;
+      }
+      if (event.defaultPrevented) navigation.dispatch(event.data.action);
     }),
   );
 }

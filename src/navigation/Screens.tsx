@@ -39,7 +39,7 @@ export const Screens = memo(function Screens(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...stillness }}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenLayout={({ route, children }) => <Scene route={route}>{children}</Scene>}
       layout={({ children, state }) => (
         <>
           {children}

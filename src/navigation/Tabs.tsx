@@ -15,7 +15,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Scene hidesBehind>{children}</Scene>}
+      screenLayout={({ route, children }) => <Scene route={route}>{children}</Scene>}
       tabBar={(bar) => <PillBar {...bar} />}
     >
       <Tab.Screen name="Plans" component={PlansScreen} />

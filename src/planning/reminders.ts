@@ -49,6 +49,12 @@ export function remindersOf(
   return [...forSteps, { kind: 'deadline', plan, stepId: null, fireAt }];
 }
 
+/** The reminders that are called for but are not on the phone. */
+export interface Shortfall {
+  waiting: readonly Reminder[];
+  failed: readonly Reminder[];
+}
+
 export interface Allotment {
   /** What should be pending, soonest first. */
   wanted: Reminder[];

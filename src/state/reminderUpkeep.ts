@@ -11,6 +11,7 @@ import {
   remindersOf,
   type Allotment,
   type Reminder,
+  type Shortfall,
 } from '@/planning/reminders';
 import { reminderText } from '@/planning/reminderText';
 
@@ -19,12 +20,6 @@ import type { Collections } from './collections';
 import type { Queries } from './queries';
 
 const RETRY_DELAY = 10 * SECOND;
-
-/** The reminders that are called for but are not on the phone. */
-export interface Shortfall {
-  waiting: readonly Reminder[];
-  failed: readonly Reminder[];
-}
 
 /** Keeps what is pending on the phone equal to what the plans, preferences and time call for. */
 export interface ReminderUpkeep {

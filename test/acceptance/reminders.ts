@@ -131,6 +131,8 @@ export function reminderScenarios(test) {
     await app.tap(/^Friday,/);
     await app.tap('Activate');
     await app.sees(/^42 waiting for room/);
+    await app.tap('Back');
+    await app.offers(/^Friday,.*42 waiting$/);
     await app.eventually(countFor('dinner'), 51);
     await app.eventually(
       async () => (await app.pending()).at(60).title,

@@ -205,6 +205,27 @@ export function timelineScenarios(test) {
     await app.holds('Quick add', '- Nap 0');
   });
 
+  test('a step left in quick add is not dropped without a question', async ({ app }) => {
+    await openDinner(app);
+    await app.fill('Quick add', 'Drive 30');
+    await app.tap('Activate');
+    await app.sees('“Drive 30” is still in Quick add.');
+    await app.answer('Cancel');
+    await app.tap('Back');
+    await app.answer('Go on without it');
+    await app.offers(/^Dinner,.*Start by 17:25, Draft/);
+  });
+
+  test('Enter goes from field to field, and saves from the last', async ({ app }) => {
+    await app.open();
+    await app.tap('New plan');
+    await app.fill('Title', 'Lunch');
+    await app.submit('Title');
+    await app.fill('Time', '14');
+    await app.submit('Location');
+    await app.sees('Start by 14:00');
+  });
+
   test('a name used before is offered with its last duration', async ({ app }) => {
     await app.open({ storage: stored(plan()) });
     await newPlan(app, 'Party', '21:00');

@@ -84,3 +84,13 @@ test('a wide window has the dev panel, whose sample data loads @dev', async ({ a
   await app.tap('granted');
   await app.seesNo(/^Reminders off/);
 });
+
+test('the tab under a sheet stays in view, and the other tabs do not', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Settings');
+  await app.tap('Plans');
+  await app.tap('New plan');
+  await app.holds('Title', '');
+  await expect(page.getByText('No plans yet')).toBeVisible();
+  await expect(page.getByText('Appearance')).toBeHidden();
+});

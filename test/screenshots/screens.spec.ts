@@ -1,5 +1,5 @@
 import { test } from '../browser/app';
-import { settle, tours } from '../browser/tour';
+import { settle, tours, withLargeText } from '../browser/tour';
 
 const viewports = [
   { width: 390, height: 844 },
@@ -15,7 +15,10 @@ for (const viewport of viewports) {
         test(tourName, ({ app, page }) =>
           tour(app, async (name) => {
             await settle(page);
-            await page.screenshot({ path: `screenshots/${folder}/${tourName}-${name}.png` });
+            const shoot = (into) =>
+              page.screenshot({ path: `screenshots/${into}/${tourName}-${name}.png` });
+            await shoot(folder);
+            if (folder === 'light-320') await withLargeText(page, () => shoot('large-text'));
           }),
         );
       }

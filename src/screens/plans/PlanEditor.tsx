@@ -8,13 +8,14 @@ import { useBeforeLeaving, useOnce } from '@/components/screenHooks';
 import { useToast } from '@/components/Toast';
 import { useStack } from '@/navigation/routes';
 import type { Plan } from '@/planning/records';
+import { DRAFT_STATUS } from '@/planning/reminderReport';
 import { useApp } from '@/state/context';
 
 import { PushedPage } from '../frame/PushedPage';
 import { StepEditor } from '../steps/StepEditor';
 import { Summary } from '../steps/Summary';
+import { useUnsentLine } from '../steps/useUnsentLine';
 import { SaveAsTemplateButton } from '../templates/SaveAsTemplateButton';
-import { DRAFT_STATUS } from './PlanRow';
 import { useActivate } from './useActivate';
 import { useTargetTexts } from './useTargetTexts';
 
@@ -31,22 +32,26 @@ export function PlanEditor({ plan, wasActive, onDelete }: Props): ReactNode {
   const ask = useAsk();
   const toast = useToast();
   const activate = useActivate(plan);
-  const activateOnce = useOnce(activate);
+  const unsent = useUnsentLine();
+  const onActivate = useOnce(async () => (await (unsent.confirmDrop() ?? true)) && activate());
   const { time, whenAndWhere } = useTargetTexts(plan);
   const editDetails = (): void =>
     navigation.navigate('PlanSheet', { purpose: 'edit', planId: plan.id });
 
-  useBeforeLeaving(() => {
-    if (read.plan(plan.id)?.status !== 'draft') return;
-    if (!wasActive)
-      return void toast({ text: 'Kept as a draft. It reminds you once you activate it.' });
-    return ask({
-      title: 'Reminders are off',
-      message: 'Editing turned this plan’s reminders off. Activate it to get them again.',
-      verb: 'Activate',
-      alternative: 'Leave as draft',
-    }).then((answer) => (answer === 'verb' ? activate() : answer === 'alternative'));
-  });
+  useBeforeLeaving(
+    () => read.plan(plan.id) && unsent.confirmDrop(),
+    () => {
+      if (read.plan(plan.id)?.status !== 'draft') return;
+      if (!wasActive)
+        return void toast({ text: 'Kept as a draft. It reminds you once you activate it.' });
+      return ask({
+        title: 'Reminders are off',
+        message: 'Editing turned this plan’s reminders off. Activate it to get them again.',
+        verb: 'Activate',
+        alternative: 'Leave as draft',
+      }).then((answer) => (answer === 'verb' ? activate() : answer === 'alternative'));
+    },
+  );
 
   return (
     <PushedPage
@@ -60,13 +65,14 @@ export function PlanEditor({ plan, wasActive, onDelete }: Props): ReactNode {
             icon="bell"
             look="primary"
             className="grow"
-            onPress={activateOnce}
+            onPress={onActivate}
           />
         </>
       }
     >
       <StepEditor
         owner={`plan:${plan.id}`}
+        unsent={unsent}
         targetTime={time}
         header={
           <>

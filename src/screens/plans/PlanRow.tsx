@@ -11,32 +11,26 @@ import { useStack } from '@/navigation/routes';
 import { targetOf } from '@/planning/plans';
 import { startLine } from '@/planning/rail';
 import type { Plan } from '@/planning/records';
+import { reminderStatus } from '@/planning/reminderReport';
 import { momentOf, totalMinutes } from '@/planning/timeline';
 import { useRead } from '@/state/context';
 
 import { useDeletePlan } from './useDeletePlan';
-
-export const DRAFT_STATUS = 'Draft · reminders off';
 
 export function PlanRow({ plan, day }: { plan: Plan; day: Day }): ReactNode {
   const navigation = useStack();
   const deletePlan = useDeletePlan(plan);
   const style = useRead((read) => read.clockStyle());
   const minutes = useRead((read) => totalMinutes(read.steps(`plan:${plan.id}`)));
-  const reminds = useRead((read) => plan.status === 'active' && !read.lacksPermission());
+  const status = useRead((read) => reminderStatus(plan, read.lacksPermission(), read.shortfall()));
 
   const time = formatTarget(targetOf(plan), plan.zone, style);
   const date = formatDay(day, 'ddd, MMM D');
   const start = startLine(minutes, { ...style, target: targetOf(plan) });
-  const status = {
-    draft: DRAFT_STATUS,
-    active: reminds ? 'Reminders on' : 'Active · notifications blocked',
-    past: undefined,
-  }[plan.status];
 
   return (
     <SwipeToDelete
-      aria-label={joined(', ', plan.title, `${date} at ${time}`, start, status)}
+      aria-label={joined(', ', plan.title, `${date} at ${time}`, start, status?.text)}
       onPress={() => navigation.navigate('Plan', { planId: plan.id })}
       onDelete={deletePlan}
       className="gap-1 bg-inset p-3"
@@ -56,7 +50,7 @@ export function PlanRow({ plan, day }: { plan: Plan; day: Day }): ReactNode {
       {status && (
         <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1 pt-0.5">
           <NextStep plan={plan} />
-          <IconLine icon={reminds ? 'bell' : 'bell-slash'} text={status} />
+          <IconLine icon={status.isOn ? 'bell' : 'bell-slash'} text={status.text} />
         </View>
       )}
     </SwipeToDelete>

@@ -18,7 +18,7 @@ const appearances = { system: 'System', light: 'Light', dark: 'Dark' };
 const permissionTexts: Record<Permission, string> = {
   granted: 'Allowed',
   denied: 'Denied. Turn them on in the system settings.',
-  undetermined: 'Not asked yet',
+  undetermined: 'Not allowed yet',
 };
 
 export function SettingsScreen(): ReactNode {

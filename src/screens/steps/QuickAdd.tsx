@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RoundButton } from '@/components/Button';
@@ -12,6 +12,8 @@ import { useStack } from '@/navigation/routes';
 import { checkLine, linesOf, suggestActivities } from '@/planning/quickAdd';
 import { activity, type Owner } from '@/planning/steps';
 import { useApp } from '@/state/context';
+
+import type { UnsentLine } from './useUnsentLine';
 
 const breaksIn = (text: string): number => text.split('\n').length;
 
@@ -28,16 +30,19 @@ function hintFor(line: string | undefined): string {
 
 interface Props {
   owner: Owner;
+  unsent: UnsentLine;
   onTyping(isTyping: boolean): void;
 }
 
-export function QuickAdd({ owner, onTyping }: Props): ReactNode {
+export function QuickAdd({ owner, unsent, onTyping }: Props): ReactNode {
   const { read, actions } = useApp();
   const navigation = useStack();
   const [text, setText] = useState('');
   const [refusal, setRefusal] = useState<Problem>();
   const lines = linesOf(text);
   const suggestions = lines.length === 1 ? suggestActivities(read.knownActivities(), text) : [];
+  // The user has already been told about a refused line.
+  useEffect(() => unsent.set(refusal ? undefined : lines[0]));
 
   const add = (name: string, minutes: number): Problem =>
     actions.addStep(owner, activity(name, minutes, read.preferences().leadMin));

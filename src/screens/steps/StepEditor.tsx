@@ -15,16 +15,18 @@ import { RailEnd } from './Rail';
 import { RowTimesContext, StepRow } from './StepRow';
 import { useStepCommands } from './useStepCommands';
 import { useTimeline } from './useTimeline';
+import type { UnsentLine } from './useUnsentLine';
 
 interface Props {
   owner: Owner;
+  unsent: UnsentLine;
   header: ReactElement;
   /** What the rail's last row says. */
   targetTime?: string;
 }
 
 /** The step list of both editors. */
-export function StepEditor({ owner, header, targetTime }: Props): ReactNode {
+export function StepEditor({ owner, unsent, header, targetTime }: Props): ReactNode {
   const { device } = useApp();
   const navigation = useStack();
   const toast = useToast();
@@ -77,7 +79,7 @@ export function StepEditor({ owner, header, targetTime }: Props): ReactNode {
         footer={
           <>
             <RailEnd time={targetTime} marks={marks.at(-1)} isFirst={steps.length === 0} />
-            <QuickAdd owner={owner} onTyping={setTyping} />
+            <QuickAdd owner={owner} unsent={unsent} onTyping={setTyping} />
             <View className="flex-row flex-wrap gap-2">
               <Button
                 label="Add activity"

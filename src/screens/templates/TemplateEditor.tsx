@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, RoundButton } from '@/components/Button';
 import { useAsk } from '@/components/Confirmation';
-import { useLastKnown, useOnce } from '@/components/screenHooks';
+import { useBeforeLeaving, useLastKnown, useOnce } from '@/components/screenHooks';
 import { useToast } from '@/components/Toast';
 import type { ScreenProps } from '@/navigation/routes';
 import { useApp, useRead } from '@/state/context';
@@ -10,13 +10,16 @@ import { useApp, useRead } from '@/state/context';
 import { PushedPage } from '../frame/PushedPage';
 import { StepEditor } from '../steps/StepEditor';
 import { Summary } from '../steps/Summary';
+import { useUnsentLine } from '../steps/useUnsentLine';
 
 export function TemplateEditor({ route, navigation }: ScreenProps<'Template'>): ReactNode {
   const { templateId } = route.params;
-  const { actions } = useApp();
+  const { read, actions } = useApp();
   const ask = useAsk();
   const toast = useToast();
   const template = useLastKnown(useRead((read) => read.template(templateId)));
+  const unsent = useUnsentLine();
+  useBeforeLeaving(() => read.template(templateId) && unsent.confirmDrop());
 
   const duplicate = useOnce(() => {
     if (!template) return;
@@ -56,6 +59,7 @@ export function TemplateEditor({ route, navigation }: ScreenProps<'Template'>): 
     >
       <StepEditor
         owner={`template:${templateId}`}
+        unsent={unsent}
         header={
           <Summary
             owner={`template:${templateId}`}
