@@ -6,8 +6,25 @@ module.exports = {
   content: [path.join(__dirname, 'src/**/*.tsx')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Otherwise every element carries fifty variables, and each change of screen restyles them all.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: {
+    // React Native for Web has a reset of its own, and phones get none.
+    preflight: false,
+    // Unused, and each puts variables on every element, which slows each change of screen.
+    ...Object.fromEntries(
+      [
+        'backdropFilter',
+        'borderSpacing',
+        'boxShadow',
+        'contain',
+        'filter',
+        'fontVariantNumeric',
+        'gradientColorStops',
+        'ringWidth',
+        'scrollSnapType',
+        'transform',
+      ].map((plugin) => [plugin, false]),
+    ),
+  },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -39,6 +39,15 @@
   }
 }
 
+.panel button,
+.banner button {
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+
 .panel {
   flex: 0 1 320px;
   overflow: auto;
@@ -48,7 +57,13 @@
 
 .panel h2 {
   margin: 20px 0 8px;
-  font-weight: 700;
+  font-size: inherit;
+}
+
+.panel ol {
+  padding: 0;
+  line-height: 1.5;
+  list-style: none;
 }
 
 .panel button {

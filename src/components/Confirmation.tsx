@@ -2,6 +2,7 @@ import {
   createContext,
   use,
   useCallback,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -11,6 +12,7 @@ import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { shadows } from '@/constants/shadows';
 
 import { Button } from './Button';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { ThemeScope } from './theme';
 
@@ -37,6 +39,9 @@ export const useAsk = (): Ask => use(AskContext);
 
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode {
   const [open, setOpen] = useState<OpenQuestion>();
+
+  // A question that another replaces counts as cancelled.
+  useEffect(() => () => open?.answer(undefined), [open]);
 
   const ask = useCallback<Ask>((question) => {
     Keyboard.dismiss();
@@ -103,6 +108,7 @@ function Dialog({
             </ScrollView>
           </View>
         </View>
+        <TapShield scene={title} />
       </ThemeScope>
     </Modal>
   );

@@ -36,12 +36,13 @@ interface Props<Item> {
   /** On lift, and at each place where the item would now drop. `items` must not change meanwhile. */
   onHover(from: number, to: number): void;
   onDrop(from: number, to: number): void;
+  onScroll(offset: number): void;
   /** Keeps the footer in view while rows are added and the keyboard rises. */
   staysAtEnd: boolean;
 }
 
 export function DragList<Item extends { id: string }>(props: Props<Item>): ReactNode {
-  const { items, renderItem, header, footer, onHover, onDrop, staysAtEnd } = props;
+  const { items, renderItem, header, footer, onHover, onDrop, onScroll, staysAtEnd } = props;
   const list = useRef<FlatList<Item>>(null);
   const contentHeight = useRef(0);
   const lifted = useRef(0);
@@ -67,6 +68,7 @@ export function DragList<Item extends { id: string }>(props: Props<Item>): React
       }}
       onPlaceholderIndexChange={(index) => onHover(lifted.current, index)}
       onDragEnd={({ from, to }) => onDrop(from, to)}
+      onScrollOffsetChange={onScroll}
       onContainerLayout={followEnd}
       onContentSizeChange={(_width, height) => {
         contentHeight.current = height;

@@ -42,7 +42,7 @@ export function Input({
         form?.reveal(input.current);
         onFocus?.(event);
       }}
-      className={`min-h-12 min-w-0 rounded-row border-2 border-divider bg-card px-3 py-2.5 text-[16px] text-strong focus:border-accent web:outline-none web:placeholder:text-quiet ${className}`}
+      className={`min-h-12 min-w-0 rounded-row border-2 border-divider bg-card px-3 py-3 text-[16px] text-strong focus:border-accent web:outline-none ${className}`}
       {...rest}
     />
   );

@@ -57,10 +57,12 @@ export function formatTime(instant: Instant, { zone, use24h }: ClockStyle): stri
 export const formatWeekdayTime = (instant: Instant, style: ClockStyle): string =>
   `${formatDay(wallClock(instant, style.zone).day, 'ddd')} ${formatTime(instant, style)}`;
 
-/** The time, with its weekday when `other` falls on another day. */
+/** The time, with its weekday when `other` is on another day, or its date when that is far off. */
 export function formatTimeBeside(instant: Instant, other: Instant, style: ClockStyle): string {
-  const sameDay = wallClock(instant, style.zone).day === wallClock(other, style.zone).day;
-  return sameDay ? formatTime(instant, style) : formatWeekdayTime(instant, style);
+  const { day } = wallClock(instant, style.zone);
+  const daysApart = Math.abs(day - wallClock(other, style.zone).day);
+  if (daysApart >= 7) return `${formatTime(instant, style)} on ${formatDay(day, 'ddd, MMM D')}`;
+  return daysApart ? formatWeekdayTime(instant, style) : formatTime(instant, style);
 }
 
 /** "15:00 (18:00 New York)" when clocks in the zone it was planned in read otherwise. */

@@ -61,7 +61,7 @@ export const suggestCopy = (plan: Plan, zone: string): Suggestion => ({
 
 export function suggestEdit(plan: Plan, zone: string): Suggestion {
   const copy = suggestCopy(plan, zone);
-  if (plan.status === 'past') return copy;
+  if (plan.status === 'past') return { ...copy, firstDay: undefined };
   const { day, time } = wallClock(targetOf(plan), zone);
   return { ...copy, time, firstDay: day, kept: plan };
 }

@@ -44,6 +44,13 @@ export function firstDayAfter(instant: Instant, time: ClockTime, zone: string): 
   return toInstant(day, time, zone) > instant ? day : day + 1;
 }
 
+/** A plan that these details would repeat, as when a template is used twice for one day. */
+export const twinOf = (
+  { title, targetAt }: PlanDetails,
+  plans: readonly Plan[],
+): Plan | undefined =>
+  plans.find((plan) => plan.title === title && targetOf(plan) === Date.parse(targetAt));
+
 export const titleProblem = (title: string): Problem =>
   requiredTextProblem(title, 'title', limits.title);
 

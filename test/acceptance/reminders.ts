@@ -106,6 +106,13 @@ export function reminderScenarios(test) {
     await app.seesNo('Now');
   });
 
+  test('a start that is weeks away names its date', async ({ app }) => {
+    await openDinner(app, { targetAt: june(24, '18:00') });
+    await app.tap('Activate');
+    await app.sees('Starts at 17:25 on Thu, Jun 24');
+    await app.sees('3 reminders set, next at 17:25 on Thu, Jun 24');
+  });
+
   test('after a flight the instants stay, and read in the new zone', async ({ app }) => {
     await activateDinner(app);
     await app.setZone('America/Los_Angeles');

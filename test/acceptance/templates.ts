@@ -76,6 +76,15 @@ export function templateScenarios(test) {
     await app.sees('Tomorrow at 18:00 · Start by 17:25');
   });
 
+  test('using a template twice for one day says so', async ({ app }) => {
+    await app.open({ storage: stored(template(), plan({ title: 'Evening' })) });
+    await app.tap('Templates');
+    await app.tap('Use Evening');
+    await app.sees('You already have “Evening” at this time.');
+    await app.tap('Tomorrow');
+    await app.seesNo(/^You already have/);
+  });
+
   test('a template and the plans made from it change apart', async ({ app }) => {
     await app.open({ storage: stored(template()) });
     await planFrom(app, 'Evening', 'Two');

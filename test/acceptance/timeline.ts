@@ -238,8 +238,10 @@ export function timelineScenarios(test) {
     await openDinner(app);
     await app.setTime(june(10, '18:01'));
     await app.tap('The target has passed. Pick a new one.');
+    await app.hasChosen('Tomorrow');
+    await app.fill('Time', '19:00');
     await app.tap('Save');
-    await app.offers(/^Dinner, Tomorrow at 18:00/);
+    await app.offers(/^Dinner, Today at 19:00/);
     await hasStored(app, 'plans', 'status', ['draft']);
   });
 }

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { hasPendingAt, hasStored, newPlan, openDinner } from '../acceptance/moves';
+import { hasPendingAt, hasStored, newPlan, openDinner, quickAdd } from '../acceptance/moves';
 import { june, plan, stored, template } from '../support/records';
 import { test } from './app';
 
@@ -93,4 +93,18 @@ test('the tab under a sheet stays in view, and the other tabs do not', async ({ 
   await app.holds('Title', '');
   await expect(page.getByText('No plans yet')).toBeVisible();
   await expect(page.getByText('Appearance')).toBeHidden();
+});
+
+test('quick add and the start both stay in view as a long list grows', async ({ app }) => {
+  await openDinner(app, { steps: numbered(12, 5) });
+  await quickAdd(app, 'Walk 10', 'Wait 10', 'Board 10');
+  await expect(app.field('Quick add')).toBeInViewport();
+  await expect(app.text('Start by 16:30').first()).toBeInViewport();
+});
+
+test('a browser that refuses its location leaves the origin to be typed', async ({ app }) => {
+  await openDinner(app);
+  await app.tap('Add travel');
+  await app.tap('Use current location');
+  await app.sees(/Type where you leave from\.$/);
 });

@@ -56,7 +56,7 @@ for (const [kind, pointerOn] of Object.entries({ mouse, finger })) {
 
     const start = await grab(app, pointer, 'Step 21');
     await pointer.glide({ ...start, y: 60 });
-    await expect(app.text(/^Start by/)).toBeInViewport({ timeout: 30_000 });
+    await expect(app.text('50 steps · 4 h 10 min')).toBeInViewport({ timeout: 30_000 });
     await pointer.up();
     await app.eventually(placeOf('Step 21'), 1);
   });
@@ -106,4 +106,17 @@ test('a template’s offsets follow a drag', async ({ app, page }) => {
   await pointer.glide({ ...start, y: start.y - 70 });
   await app.sees('20 min before');
   await app.seesNo('15 min before');
+});
+
+test('a drag lands right after a row above has grown', async ({ app, page }) => {
+  const pointer = await mouse(page);
+  await openDinner(app, { steps: numbered(3, 5) });
+  await app.tap(/^Step 1,/);
+  await app.fill('Name', 'W'.repeat(60));
+  await app.tap('Save');
+  const start = await grab(app, pointer, 'Step 2');
+  await pointer.glide({ ...start, y: start.y - 20 });
+  await pointer.up();
+  await grab(app, pointer, 'Step 3');
+  await hasStored(app, 'steps', 'id', ['dinner-0', 'dinner-1', 'dinner-2']);
 });

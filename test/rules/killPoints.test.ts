@@ -3,8 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { readValue, writeValue } from '@/state/storage/values';
 
 import { fakeDisk } from '../support/fakeDisk';
-import { numbered, plan, stored, template } from '../support/records';
-import { contentsOf, details, launchWith, settle, step } from '../support/stores';
+import { numbered, plan, step, stored, template } from '../support/records';
+import { contentsOf, details, launchWith, settle } from '../support/stores';
 
 const actionsByName = {
   'create a plan': ({ actions }) => actions.createPlan(details('New')),

@@ -2,8 +2,8 @@
 import * as fc from 'fast-check';
 
 import { never } from '../support/fakeDisk';
-import { NEW_YORK, june } from '../support/records';
-import { details, holdsFor, launch, launchWith, settle, step } from '../support/stores';
+import { NEW_YORK, june, step } from '../support/records';
+import { details, holdsFor, launch, launchWith, settle } from '../support/stores';
 
 const MINUTE = 60_000;
 const ROOM = 60;

@@ -1,5 +1,5 @@
-import { june, plan, stored } from '../support/records';
-import { launchWith, settle, step } from '../support/stores';
+import { june, plan, step, stored } from '../support/records';
+import { launchWith, settle } from '../support/stores';
 
 const pendingTimes = ({ reminders }) => reminders.list().map(({ fireAt }) => fireAt);
 const today = (...times) => times.map((time) => june(10, time));

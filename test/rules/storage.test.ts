@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { failing } from '../support/fakeDisk';
-import { numbered, plan, stored, template } from '../support/records';
+import { numbered, plan, step, stored, template } from '../support/records';
 import {
   contentsOf,
   details,
@@ -10,7 +10,6 @@ import {
   launchWith,
   relaunch,
   settle,
-  step,
 } from '../support/stores';
 
 const backupsOf = ({ device }, key) =>

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { plan, stored, template } from '../support/records';
-import { contentsOf, details, holdsFor, launchWith, relaunch, step } from '../support/stores';
+import { plan, step, stored, template } from '../support/records';
+import { contentsOf, details, holdsFor, launchWith, relaunch } from '../support/stores';
 
 const fromHere = {
   originLabel: 'Current location',

@@ -8,19 +8,23 @@ export const june = (day, time) =>
 
 export const NOON = june(10, '12:00');
 
+export const step = (name, durationMin, more) => ({
+  name,
+  kind: 'activity',
+  durationMin,
+  remind: true,
+  leadMin: 0,
+  ...more,
+});
+
 function stepsOf(ownerId, ids, steps) {
-  return steps.map(([name, durationMin, more], order) => ({
+  return steps.map((fields, order) => ({
     id: `${ownerId}-${order}`,
     planId: null,
     templateId: null,
     ...ids,
     order,
-    name,
-    kind: 'activity',
-    durationMin,
-    remind: true,
-    leadMin: 0,
-    ...more,
+    ...step(...fields),
   }));
 }
 

@@ -46,15 +46,6 @@ export const details = (title, targetAt = june(11, '18:00')) => ({
   zone: NEW_YORK,
 });
 
-export const step = (name, durationMin, more) => ({
-  name,
-  kind: 'activity',
-  durationMin,
-  remind: true,
-  leadMin: 0,
-  ...more,
-});
-
 /** Every plan and template with its steps, by owner, as plain data. */
 export function contentsOf({ read }) {
   const { current, past } = read.agenda();

@@ -12,7 +12,7 @@ import { useStack } from '@/navigation/routes';
 import { StorageNotice } from './StorageNotice';
 
 interface Props extends PropsWithChildren {
-  title: string;
+  title: ReactNode;
   /** A round button at the top right. */
   corner?: ReactNode;
   /** Buttons that stay in reach at the bottom. The keyboard covers them. */

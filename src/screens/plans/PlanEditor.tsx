@@ -11,8 +11,7 @@ import type { Plan } from '@/planning/records';
 import { DRAFT_STATUS } from '@/planning/reminderReport';
 import { useApp } from '@/state/context';
 
-import { PushedPage } from '../frame/PushedPage';
-import { StepEditor } from '../steps/StepEditor';
+import { EditorPage } from '../steps/EditorPage';
 import { Summary } from '../steps/Summary';
 import { useUnsentLine } from '../steps/useUnsentLine';
 import { SaveAsTemplateButton } from '../templates/SaveAsTemplateButton';
@@ -33,28 +32,33 @@ export function PlanEditor({ plan, wasActive, onDelete }: Props): ReactNode {
   const toast = useToast();
   const activate = useActivate(plan);
   const unsent = useUnsentLine();
-  const onActivate = useOnce(async () => (await (unsent.confirmDrop() ?? true)) && activate());
+  const onActivate = useOnce(unsent.guard(activate));
   const { time, whenAndWhere } = useTargetTexts(plan);
   const editDetails = (): void =>
     navigation.navigate('PlanSheet', { purpose: 'edit', planId: plan.id });
 
+  async function offerToActivate(): Promise<boolean> {
+    const answer = await ask({
+      title: 'Reminders are off',
+      message: 'Editing turned this plan’s reminders off. Activate it to get them again.',
+      verb: 'Activate',
+      alternative: 'Leave as draft',
+    });
+    return answer === 'verb' ? activate() : answer === 'alternative';
+  }
+
+  // Both read the store afresh: the plan may have been deleted since this render.
   useBeforeLeaving(
     () => read.plan(plan.id) && unsent.confirmDrop(),
     () => {
       if (read.plan(plan.id)?.status !== 'draft') return;
-      if (!wasActive)
-        return void toast({ text: 'Kept as a draft. It reminds you once you activate it.' });
-      return ask({
-        title: 'Reminders are off',
-        message: 'Editing turned this plan’s reminders off. Activate it to get them again.',
-        verb: 'Activate',
-        alternative: 'Leave as draft',
-      }).then((answer) => (answer === 'verb' ? activate() : answer === 'alternative'));
+      if (wasActive) return offerToActivate();
+      toast({ text: 'Kept as a draft. It reminds you once you activate it.' });
     },
   );
 
   return (
-    <PushedPage
+    <EditorPage
       title="Edit plan"
       corner={<RoundButton label="Delete plan" icon="trash" look="bare" onPress={onDelete} />}
       footer={
@@ -69,32 +73,29 @@ export function PlanEditor({ plan, wasActive, onDelete }: Props): ReactNode {
           />
         </>
       }
-    >
-      <StepEditor
-        owner={`plan:${plan.id}`}
-        unsent={unsent}
-        targetTime={time}
-        header={
-          <>
-            {plan.status === 'past' && (
-              <Notice
-                icon="clock"
-                text="The target has passed. Pick a new one."
-                onPress={editDetails}
-              />
-            )}
-            <Summary
-              owner={`plan:${plan.id}`}
-              title={plan.title}
-              detail={whenAndWhere}
-              editLabel="change details"
-              onEdit={editDetails}
-            >
-              <IconLine icon="bell-slash" text={DRAFT_STATUS} />
-            </Summary>
-          </>
-        }
-      />
-    </PushedPage>
+      owner={`plan:${plan.id}`}
+      onUnsentLine={unsent.set}
+      targetTime={time}
+      header={
+        <>
+          {plan.status === 'past' && (
+            <Notice
+              icon="clock"
+              text="The target has passed. Pick a new one."
+              onPress={editDetails}
+            />
+          )}
+          <Summary
+            owner={`plan:${plan.id}`}
+            title={plan.title}
+            detail={whenAndWhere}
+            editLabel="change details"
+            onEdit={editDetails}
+          >
+            <IconLine icon="bell-slash" text={DRAFT_STATUS} />
+          </Summary>
+        </>
+      }
+    />
   );
 }

@@ -15,7 +15,7 @@ import {
   suggestFromTemplate,
   type PlanEntries,
 } from '@/planning/planForm';
-import { placeProblem, titleProblem, type PlanDetails } from '@/planning/plans';
+import { placeProblem, titleProblem, twinOf, type PlanDetails } from '@/planning/plans';
 import { startLine } from '@/planning/rail';
 import type { Owner } from '@/planning/steps';
 import { totalMinutes } from '@/planning/timeline';
@@ -34,6 +34,7 @@ export function PlanSheet({ route: { params }, navigation }: ScreenProps<'PlanSh
   const today = useRead(read.today);
   const style = useRead(read.clockStyle);
   const [plan] = useState(() => (planId ? read.plan(planId) : undefined));
+  const [others] = useState(() => read.agenda().current.filter(({ id }) => id !== planId));
   const [blank] = useState(() => suggestBlank(now, style.zone));
   const [template, setTemplate] = useState(() =>
     params.templateId ? read.template(params.templateId) : undefined,
@@ -47,6 +48,7 @@ export function PlanSheet({ route: { params }, navigation }: ScreenProps<'PlanSh
   let suggestion = template ? suggestFromTemplate(template, minutes, blank) : blank;
   if (plan) suggestion = (purpose === 'edit' ? suggestEdit : suggestCopy)(plan, style.zone);
   const { details, ...form } = fillPlanForm(entries, suggestion, now, style);
+  const twin = details.value && twinOf(details.value, others);
 
   function summarise({ targetAt }: PlanDetails): string {
     const target = Date.parse(targetAt);
@@ -89,6 +91,7 @@ export function PlanSheet({ route: { params }, navigation }: ScreenProps<'PlanSh
         onChange={(time) => change({ time })}
       />
       {form.notice && <Notice icon="clock" text={form.notice} />}
+      {twin && <Notice icon="calendar" text={`You already have “${twin.title}” at this time.`} />}
       <Field
         label="Location"
         placeholder="Optional"

@@ -30,11 +30,11 @@ function hintFor(line: string | undefined): string {
 
 interface Props {
   owner: Owner;
-  unsent: UnsentLine;
+  onUnsentLine: UnsentLine['set'];
   onTyping(isTyping: boolean): void;
 }
 
-export function QuickAdd({ owner, unsent, onTyping }: Props): ReactNode {
+export function QuickAdd({ owner, onUnsentLine, onTyping }: Props): ReactNode {
   const { read, actions } = useApp();
   const navigation = useStack();
   const [text, setText] = useState('');
@@ -42,7 +42,8 @@ export function QuickAdd({ owner, unsent, onTyping }: Props): ReactNode {
   const lines = linesOf(text);
   const suggestions = lines.length === 1 ? suggestActivities(read.knownActivities(), text) : [];
   // The user has already been told about a refused line.
-  useEffect(() => unsent.set(refusal ? undefined : lines[0]));
+  const unsentLine = refusal ? undefined : lines[0];
+  useEffect(() => onUnsentLine(unsentLine), [onUnsentLine, unsentLine]);
 
   const add = (name: string, minutes: number): Problem =>
     actions.addStep(owner, activity(name, minutes, read.preferences().leadMin));

@@ -40,16 +40,18 @@ export function RailStop({ marker, isFirst, children }: StopProps): ReactNode {
   );
 }
 
+interface NotesProps extends RailMarks {
+  isFirst: boolean;
+  /** Their room and their stretch of the rail stay. */
+  isHidden?: boolean;
+}
+
 /** The clock change and the new day that come before a row. */
-export function RailNotes({
-  newDay,
-  clockChange,
-  isFirst,
-}: RailMarks & { isFirst: boolean }): ReactNode {
+export function RailNotes({ newDay, clockChange, isFirst, isHidden }: NotesProps): ReactNode {
   if (!newDay && !clockChange) return null;
   return (
     <RailStop isFirst={isFirst}>
-      <View className="gap-1.5 py-1">
+      <View className={`gap-1.5 py-1 ${isHidden ? 'invisible' : ''}`}>
         {clockChange && <IconLine icon="clock-rotate-left" text={clockChange} />}
         {newDay && (
           <View className="flex-row items-center gap-2">

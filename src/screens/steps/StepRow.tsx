@@ -79,12 +79,8 @@ function LiveTimes({ step: { id } }: Pick<Props, 'step'>): ReactNode {
 }
 
 /** A day's divider would travel with its row and mislead, so it hides during a drag. */
-function RestingNotes({ step, newDay, clockChange, isFirst }: Props): ReactNode {
+function RestingNotes({ step, ...notes }: Props): ReactNode {
   const { preview$ } = use(RowTimesContext);
   const isDragging = useValue(() => preview$?.[step.id]?.get() !== undefined);
-  return (
-    <View style={{ opacity: isDragging ? 0 : 1 }}>
-      <RailNotes newDay={newDay} clockChange={clockChange} isFirst={isFirst} />
-    </View>
-  );
+  return <RailNotes {...notes} isHidden={isDragging} />;
 }

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useAsk } from '@/components/Confirmation';
 
@@ -6,22 +6,33 @@ export interface UnsentLine {
   set(line: string | undefined): void;
   /** Returns nothing when there is no such line, and otherwise asks whether it may go. */
   confirmDrop(): Promise<unknown> | undefined;
+  /** The action, held back by that question. */
+  guard(action: () => unknown): () => unknown;
 }
 
 /** A step typed into quick add but never entered would be missing from the plan's start time. */
 export function useUnsentLine(): UnsentLine {
   const ask = useAsk();
   const unsent = useRef<string>(undefined);
+  const set = useCallback<UnsentLine['set']>((line) => void (unsent.current = line), []);
+
+  async function askToDrop(line: string): Promise<unknown> {
+    const isSure = await ask({
+      title: 'A step has not been added',
+      message: `“${line}” is still in Quick add.`,
+      verb: 'Go on without it',
+      isDestructive: true,
+    });
+    if (isSure) set(undefined);
+    return isSure;
+  }
+
+  const confirmDrop: UnsentLine['confirmDrop'] = () =>
+    unsent.current ? askToDrop(unsent.current) : undefined;
+
   return {
-    set: (line) => void (unsent.current = line),
-    confirmDrop() {
-      if (!unsent.current) return;
-      return ask({
-        title: 'A step has not been added',
-        message: `“${unsent.current}” is still in Quick add.`,
-        verb: 'Go on without it',
-        isDestructive: true,
-      });
-    },
+    set,
+    confirmDrop,
+    guard: (action) => () => confirmDrop()?.then((isSure) => isSure && action()) ?? action(),
   };
 }

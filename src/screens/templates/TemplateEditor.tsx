@@ -7,8 +7,7 @@ import { useToast } from '@/components/Toast';
 import type { ScreenProps } from '@/navigation/routes';
 import { useApp, useRead } from '@/state/context';
 
-import { PushedPage } from '../frame/PushedPage';
-import { StepEditor } from '../steps/StepEditor';
+import { EditorPage } from '../steps/EditorPage';
 import { Summary } from '../steps/Summary';
 import { useUnsentLine } from '../steps/useUnsentLine';
 
@@ -21,11 +20,17 @@ export function TemplateEditor({ route, navigation }: ScreenProps<'Template'>): 
   const unsent = useUnsentLine();
   useBeforeLeaving(() => read.template(templateId) && unsent.confirmDrop());
 
-  const duplicate = useOnce(() => {
-    if (!template) return;
-    navigation.replace('Template', { templateId: actions.duplicateTemplate(template) });
-    toast({ text: 'You are now editing the copy' });
-  });
+  const apply = unsent.guard(() =>
+    navigation.navigate('PlanSheet', { purpose: 'new', templateId }),
+  );
+
+  const duplicate = useOnce(
+    unsent.guard(() => {
+      if (!template) return;
+      navigation.replace('Template', { templateId: actions.duplicateTemplate(template) });
+      toast({ text: 'You are now editing the copy' });
+    }),
+  );
 
   const remove = useOnce(async () => {
     const isSure = await ask({
@@ -41,7 +46,7 @@ export function TemplateEditor({ route, navigation }: ScreenProps<'Template'>): 
 
   if (!template) return null;
   return (
-    <PushedPage
+    <EditorPage
       title="Edit template"
       corner={<RoundButton label="Delete template" icon="trash" look="bare" onPress={remove} />}
       footer={
@@ -52,23 +57,20 @@ export function TemplateEditor({ route, navigation }: ScreenProps<'Template'>): 
             aria-label={`Use ${template.name}`}
             look="primary"
             className="min-w-28 grow"
-            onPress={() => navigation.navigate('PlanSheet', { purpose: 'new', templateId })}
+            onPress={apply}
           />
         </>
       }
-    >
-      <StepEditor
-        owner={`template:${templateId}`}
-        unsent={unsent}
-        header={
-          <Summary
-            owner={`template:${templateId}`}
-            title={template.name}
-            editLabel="Rename"
-            onEdit={() => navigation.navigate('RenameTemplateSheet', { templateId })}
-          />
-        }
-      />
-    </PushedPage>
+      owner={`template:${templateId}`}
+      onUnsentLine={unsent.set}
+      header={
+        <Summary
+          owner={`template:${templateId}`}
+          title={template.name}
+          editLabel="Rename"
+          onEdit={() => navigation.navigate('RenameTemplateSheet', { templateId })}
+        />
+      }
+    />
   );
 }

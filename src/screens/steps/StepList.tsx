@@ -17,16 +17,17 @@ import { useStepCommands } from './useStepCommands';
 import { useTimeline } from './useTimeline';
 import type { UnsentLine } from './useUnsentLine';
 
-interface Props {
+export interface StepListProps {
   owner: Owner;
-  unsent: UnsentLine;
+  onUnsentLine: UnsentLine['set'];
   header: ReactElement;
   /** What the rail's last row says. */
   targetTime?: string;
+  onScroll(offset: number): void;
 }
 
-/** The step list of both editors. */
-export function StepEditor({ owner, unsent, header, targetTime }: Props): ReactNode {
+export function StepList(props: StepListProps): ReactNode {
+  const { owner, header, targetTime, onUnsentLine, onScroll } = props;
   const { device } = useApp();
   const navigation = useStack();
   const toast = useToast();
@@ -75,11 +76,12 @@ export function StepEditor({ owner, unsent, header, targetTime }: Props): ReactN
           if (steps[from]) commands.moveBy(steps[from], to - from);
           preview$.set({});
         }}
+        onScroll={onScroll}
         staysAtEnd={isTyping}
         footer={
           <>
             <RailEnd time={targetTime} marks={marks.at(-1)} isFirst={steps.length === 0} />
-            <QuickAdd owner={owner} unsent={unsent} onTyping={setTyping} />
+            <QuickAdd owner={owner} onUnsentLine={onUnsentLine} onTyping={setTyping} />
             <View className="flex-row flex-wrap gap-2">
               <Button
                 label="Add activity"
