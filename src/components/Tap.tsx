@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
 
 /** Everything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Tap({ className = '', ...rest }: PressableProps): ReactNode {
@@ -10,4 +10,15 @@ export function Tap({ className = '', ...rest }: PressableProps): ReactNode {
       {...rest}
     />
   );
+}
+
+interface SentenceProps extends ViewProps {
+  label: string;
+  onPress?: () => void;
+}
+
+/** A block that a screen reader says as one sentence. With `onPress` it is a button. */
+export function Sentence({ label, onPress, ...rest }: SentenceProps): ReactNode {
+  if (onPress) return <Tap aria-label={label} onPress={onPress} {...rest} />;
+  return <View accessible role="group" aria-label={label} {...rest} />;
 }

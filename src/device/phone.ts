@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { openSettings, sendIntent } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
+import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { Device } from './Device';
@@ -23,7 +24,8 @@ export function createPhone(): Device {
     // Asked of the system each time, because Hermes does not notice a change of zone.
     clock: { now: Date.now, zone: () => getCalendars()[0].timeZone ?? 'UTC' },
     reminders: createPhoneReminders(),
-    TripMap: canShowMap ? PhoneMap : undefined,
+    // Wrapped, so that the map library loads only when a map first shows.
+    TripMap: canShowMap ? (props) => createElement(PhoneMap, props) : undefined,
     locate: locatePhone,
     newId: randomUUID,
     tick: selectionAsync,

@@ -5,7 +5,11 @@ import { limits } from '@/constants/limits';
 import { isKnownZone } from '@/helpers/zone';
 
 const id = v.pipe(v.string(), v.nonEmpty());
-const datetime = v.pipe(v.string(), v.isoTimestamp());
+const datetime = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
 const between = (min: number, max: number) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 const margin = between(0, limits.marginMinutes);

@@ -41,7 +41,7 @@ export function reminderScenarios(test) {
   }) => {
     await activateDinner(app);
     await app.tap('Edit');
-    await app.tap(/change details$/);
+    await app.tap('Target, 18:00');
     await app.fill('Time', '18:30');
     await app.tap('Save');
     await app.tap('Back');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { hasPendingAt, hasStored, newPlan, openDinner, quickAdd } from '../acceptance/moves';
-import { june, plan, stored, template } from '../support/records';
+import { june, numbered, plan, stored, template } from '../support/records';
 import { test } from './app';
 
 test('a due reminder shows over the page, and a tap opens its plan @dev', async ({ app }) => {

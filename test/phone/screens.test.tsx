@@ -100,6 +100,13 @@ describe('reminders', () => {
     },
   );
 
+  appTest('the now card reads as one sentence, without its countdown', async ({ app }) => {
+    await app.open({ storage: stored(plan({ status: 'active' })) });
+    expect(app.control(/^Up first/)).toHaveAccessibleName(
+      'Up first · Dinner, Shower, Starts at 17:25',
+    );
+  });
+
   appTest(
     'the banner opens the system settings, and goes when permission arrives',
     async ({ app }) => {

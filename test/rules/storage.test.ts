@@ -94,6 +94,14 @@ describe.each(['plans', 'steps', 'templates', 'reminders', 'preferences'])('when
   });
 });
 
+test('a datetime that cannot be read makes its record a bad one', async () => {
+  const { read } = await launchWith(
+    stored(plan(), plan({ id: 'odd', targetAt: '2027-06-10T18:00:00+02' })),
+  );
+  expect(read.agenda().current.map(({ id }) => id)).toEqual(['dinner']);
+  expect(read.damagedCollections()).toEqual(['plans']);
+});
+
 test('a second damage does not replace the first backup', async () => {
   const store = await launchWith({ plans: 'first' });
   store.device.disk.rows.set('plans', 'second');

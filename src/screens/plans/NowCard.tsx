@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Sentence } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { shadows } from '@/constants/shadows';
 import { formatCountdown, formatTimeBeside } from '@/helpers/formatTime';
@@ -10,22 +11,28 @@ import { useRead } from '@/state/context';
 
 import { useMoment } from './useMoment';
 
-export function NowCard({ plan }: { plan: Plan }): ReactNode {
+export function NowCard({ plan, onPress }: { plan: Plan; onPress?: () => void }): ReactNode {
   const { current, next, until } = useMoment(plan);
   const nextTime = useRead((read) => formatTimeBeside(until, read.minute(), read.clockStyle()));
-  const after = next ? `Next: ${next.step.name} at ${nextTime}` : `Ready at ${nextTime}`;
+  const stage = `${current ? 'In progress' : 'Up first'} · ${plan.title}`;
+  const name = (current ?? next)?.step.name ?? 'Target';
+  const following = next ? `Next: ${next.step.name}` : 'Ready';
+  const outlook = `${current ? following : 'Starts'} at ${nextTime}`;
 
   return (
-    <View
+    <Sentence
+      // Without the countdown, which a screen reader would say again at every tick.
+      label={`${stage}, ${name}, ${outlook}`}
+      onPress={onPress}
       className="min-h-[170px] justify-between gap-2 rounded-now bg-now p-4"
       style={shadows.card}
     >
       <View>
         <Text variant="tag" tone="ink" numberOfLines={1}>
-          {current ? 'In progress' : 'Up first'} · {plan.title}
+          {stage}
         </Text>
         <Text variant="headline" tone="ink">
-          {(current ?? next)?.step.name ?? 'Target'}
+          {name}
         </Text>
       </View>
       <View className="items-center">
@@ -36,11 +43,11 @@ export function NowCard({ plan }: { plan: Plan }): ReactNode {
           </Text>
         </View>
         <Text variant="caption" tone="ink" className="text-center">
-          {current ? after : `Starts at ${nextTime}`}
+          {outlook}
         </Text>
       </View>
       <Progress from={current?.start ?? Date.parse(plan.updatedAt)} until={until} />
-    </View>
+    </Sentence>
   );
 }
 

@@ -75,7 +75,7 @@ export function PlanEditor({ plan, wasActive, onDelete }: Props): ReactNode {
       }
       owner={`plan:${plan.id}`}
       onUnsentLine={unsent.set}
-      targetTime={time}
+      target={{ time, onPress: editDetails }}
       header={
         <>
           {plan.status === 'past' && (

@@ -5,7 +5,6 @@ import { FlatList, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Segments } from '@/components/Segments';
-import { Tap } from '@/components/Tap';
 import { useStack, type TabRoutes } from '@/navigation/routes';
 import { useRead } from '@/state/context';
 
@@ -58,12 +57,10 @@ export function PlansScreen(tab: BottomTabScreenProps<TabRoutes, 'Plans'>): Reac
           <View className="gap-3">
             {urgent && <RemindersOffBanner />}
             {urgent && (
-              <Tap
-                className="mb-1 rounded-now"
+              <NowCard
+                plan={urgent}
                 onPress={() => navigation.navigate('Plan', { planId: urgent.id })}
-              >
-                <NowCard plan={urgent} />
-              </Tap>
+              />
             )}
             <Segments
               label="Show"

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Sentence } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { shadows } from '@/constants/shadows';
 import { joined } from '@/helpers/text';
@@ -36,10 +37,8 @@ export const ProgressRow = memo(function ProgressRow({
     <>
       <RailNotes {...marks} isFirst={isFirst} />
       <RailStop marker={progress} isFirst={isFirst}>
-        <View
-          accessible
-          role="group"
-          aria-label={joined(', ', stepSentence(step, times), word)}
+        <Sentence
+          label={joined(', ', stepSentence(step, times), word)}
           className={`flex-row items-center gap-2.5 rounded-2xl px-3 py-2.5 ${fill}`}
           style={progress !== 'passed' && shadows.card}
         >
@@ -51,7 +50,7 @@ export const ProgressRow = memo(function ProgressRow({
               </Text>
             </View>
           )}
-        </View>
+        </Sentence>
       </RailStop>
     </>
   );

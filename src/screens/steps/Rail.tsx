@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { IconLine } from '@/components/IconLine';
+import { Sentence } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { joined } from '@/helpers/text';
 import type { RailMarks } from '@/planning/rail';
 
 const markers = {
@@ -68,17 +70,19 @@ export function RailNotes({ newDay, clockChange, isFirst, isHidden }: NotesProps
 
 interface EndProps {
   time?: string;
+  onPress?: () => void;
   marks: RailMarks | undefined;
   isFirst: boolean;
 }
 
-export function RailEnd({ time, marks, isFirst }: EndProps): ReactNode {
+export function RailEnd({ time, onPress, marks, isFirst }: EndProps): ReactNode {
   return (
     <>
       <RailNotes {...marks} isFirst={isFirst} />
       <RailStop marker="target" isFirst={isFirst}>
-        <View
-          accessible
+        <Sentence
+          label={joined(', ', 'Target', time)}
+          onPress={onPress}
           className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-2xl bg-accentTint px-3 py-2"
         >
           <Text variant="row">Target</Text>
@@ -87,7 +91,7 @@ export function RailEnd({ time, marks, isFirst }: EndProps): ReactNode {
               {time}
             </Text>
           )}
-        </View>
+        </Sentence>
       </RailStop>
     </>
   );

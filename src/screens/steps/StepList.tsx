@@ -21,13 +21,13 @@ export interface StepListProps {
   owner: Owner;
   onUnsentLine: UnsentLine['set'];
   header: ReactElement;
-  /** What the rail's last row says. */
-  targetTime?: string;
+  /** For the rail's last row. A template has none. */
+  target?: { time: string; onPress(): void };
   onScroll(offset: number): void;
 }
 
 export function StepList(props: StepListProps): ReactNode {
-  const { owner, header, targetTime, onUnsentLine, onScroll } = props;
+  const { owner, header, target, onUnsentLine, onScroll } = props;
   const { device } = useApp();
   const navigation = useStack();
   const toast = useToast();
@@ -80,7 +80,7 @@ export function StepList(props: StepListProps): ReactNode {
         staysAtEnd={isTyping}
         footer={
           <>
-            <RailEnd time={targetTime} marks={marks.at(-1)} isFirst={steps.length === 0} />
+            <RailEnd {...target} marks={marks.at(-1)} isFirst={steps.length === 0} />
             <QuickAdd owner={owner} onUnsentLine={onUnsentLine} onTyping={setTyping} />
             <View className="flex-row flex-wrap gap-2">
               <Button
