@@ -8,7 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { ConfirmationProvider } from './components/Confirmation';
-import { useIconFont } from './components/Icon';
+import { HasIconsContext, useIconFont } from './components/Icon';
 import { ThemeProvider } from './components/theme';
 import { ToastProvider } from './components/Toast';
 import type { Device } from './device/Device';
@@ -20,14 +20,19 @@ import { useOpenApp } from './state/useOpenApp';
 export function App({ device }: { device: Device }): ReactNode {
   const app = useOpenApp(device);
   const hasIcons = useIconFont();
-  if (!app || !hasIcons) return null;
+  useEffect(() => {
+    if (app && hasIcons) hideSplash();
+  }, [app, hasIcons]);
+  if (!app) return null;
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <AppContext value={app}>
-            <ThemedApp />
+            <HasIconsContext value={hasIcons}>
+              <ThemedApp />
+            </HasIconsContext>
           </AppContext>
         </KeyboardProvider>
       </SafeAreaProvider>
@@ -37,8 +42,6 @@ export function App({ device }: { device: Device }): ReactNode {
 
 function ThemedApp(): ReactNode {
   const appearance = useRead((read) => read.preferences().appearance);
-  useEffect(() => hideSplash(), []);
-
   return (
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary FallbackComponent={CrashScreen}>

@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { glyphs, type IconName } from '@/constants/glyphs';
@@ -10,6 +10,9 @@ import { tones, type Tone } from './Text';
 export const useIconFont = (): boolean =>
   useFonts({ icons: require('../../assets/icons.ttf') }).some(Boolean);
 
+/** A phone does not redraw text when its font arrives, so icons wait for this. */
+export const HasIconsContext = createContext(false);
+
 interface Props {
   name: IconName;
   size?: number;
@@ -17,6 +20,7 @@ interface Props {
 }
 
 export function Icon({ name, size = 16, tone = 'body' }: Props): ReactNode {
+  if (!use(HasIconsContext)) return null;
   return (
     <Text
       aria-hidden

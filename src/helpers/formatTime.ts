@@ -1,6 +1,7 @@
 import dayjs, { extend } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { cached } from './cached';
 import {
   DAY,
   MINUTE,
@@ -21,10 +22,16 @@ export interface ClockStyle {
 
 const pad = (value: number): string => String(value).padStart(2, '0');
 
-export const formatDay = (day: Day, pattern: string): string =>
-  dayjs(day * DAY)
-    .utc()
-    .format(pattern);
+// A drag asks for the same two or three weekdays fifty times over at each new place.
+const dayFormats = cached((pattern: string) =>
+  cached((day: Day) =>
+    dayjs(day * DAY)
+      .utc()
+      .format(pattern),
+  ),
+);
+
+export const formatDay = (day: Day, pattern: string): string => dayFormats(pattern)(day);
 
 /** "Today", "Tomorrow", "Yesterday" or the weekday. */
 export const dayName = (day: Day, today: Day): string =>

@@ -1,5 +1,6 @@
 // The only module that converts between instants and wall clocks. It avoids Date's local getters
 // because Hermes keeps the offset it started with, which is wrong after a flight.
+import { cached } from './cached';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -16,15 +17,6 @@ export const toIso = (instant: Instant): string => new Date(instant).toISOString
 
 export const floorTo = (unit: number, instant: Instant): Instant =>
   Math.floor(instant / unit) * unit;
-
-function cached<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    const value = known.get(key) ?? compute(key);
-    known.set(key, value);
-    return value;
-  };
-}
 
 const offsetReader = cached((timeZone: string) => {
   const formatter = new Intl.DateTimeFormat('en-US', {

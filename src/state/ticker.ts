@@ -15,7 +15,7 @@ export interface Ticker {
 export function createTicker(clock: Clock): Ticker {
   const second$ = observable(clock.now());
   const minute$ = observable(floorTo(MINUTE, clock.now()));
-  const zone$ = observable(clock.zone());
+  const zone$ = observable(clock.zone);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function start(onTick: (now: Instant) => void): void {
