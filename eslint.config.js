@@ -39,7 +39,10 @@ const unsafeOnPhones = [
 module.exports = defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
   expo,
-  { settings: { 'import/resolver': { typescript: { project: __dirname } } } },
+  {
+    settings: { 'import/resolver': { typescript: { project: __dirname } } },
+    rules: { curly: ['error', 'multi-line'] },
+  },
   {
     files: ['index.ts', 'src/**'],
     rules: {

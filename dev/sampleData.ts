@@ -88,8 +88,9 @@ export function sampleData(now: Instant, zone: string): Samples {
   plan('School run', 'School', at(1, 8, 30), 'active', schoolRun);
   plan('Dentist', null, at(1, 15, 15), 'draft', [trip('drive', 'Dentist', 15)]);
   plan('Flight to Lisbon', 'Airport', at(3, 6, 10), 'draft', flight);
-  for (const daysAgo of [1, 2, 3])
+  for (const daysAgo of [1, 2, 3]) {
     plan('School run', 'School', at(-daysAgo, 8, 30), 'past', schoolRun);
+  }
   template('School run', 8 * 60 + 30, schoolRun);
   template('Early flight', 6 * 60 + 10, flight);
   template('Sourdough', 12 * 60, sourdough);

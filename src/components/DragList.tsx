@@ -50,8 +50,9 @@ export function DragList<Item extends { id: string }>(props: Props<Item>): React
   const phoneProps = { dragHitSlop: { left: HANDLE_COLUMN - useWindowDimensions().width } };
 
   function followEnd(): void {
-    if (staysAtEnd)
+    if (staysAtEnd) {
       list.current?.scrollToOffset({ offset: contentHeight.current, animated: false });
+    }
   }
 
   return (

@@ -108,3 +108,17 @@ test('a browser that refuses its location leaves the origin to be typed', async 
   await app.tap('Use current location');
   await app.sees(/Type where you leave from\.$/);
 });
+
+test('a long history scrolls all the way to its oldest plan', async ({ app, page }) => {
+  const daysAgo = (days) =>
+    new Date(Date.parse(june(10, '08:00')) - days * 86_400_000).toISOString();
+  const history = Array.from({ length: 100 }, (_, days) =>
+    plan({ id: `${days}`, title: `Run ${days}`, targetAt: daysAgo(days) }),
+  );
+  await app.open({ storage: stored(...history) });
+  await app.tap('Past');
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.text('Run 99')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+});

@@ -117,6 +117,10 @@ test('a drag lands right after a row above has grown', async ({ app, page }) => 
   const start = await grab(app, pointer, 'Step 2');
   await pointer.glide({ ...start, y: start.y - 20 });
   await pointer.up();
-  await grab(app, pointer, 'Step 3');
-  await hasStored(app, 'steps', 'id', ['dinner-0', 'dinner-1', 'dinner-2']);
+  // Neither that nudge nor a plain click moves anything, or leaves a row lifted.
+  await app.tap('Reorder Step 3');
+  const last = await grab(app, pointer, 'Step 3');
+  await pointer.glide({ ...last, y: start.y });
+  await pointer.up();
+  await hasStored(app, 'steps', 'id', ['dinner-0', 'dinner-2', 'dinner-1']);
 });

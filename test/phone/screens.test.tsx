@@ -127,8 +127,9 @@ describe('reminders', () => {
     await openDinner(app, {}, { openExactAlarmSettings: jest.fn() });
     await app.tap('Activate');
     await app.answer('Open settings');
-    for (const name of ['Edit', 'Activate', 'Back', 'Settings', /^Alarms & reminders/])
+    for (const name of ['Edit', 'Activate', 'Back', 'Settings', /^Alarms & reminders/]) {
       await app.tap(name);
+    }
     expect(app.device.openExactAlarmSettings).toHaveBeenCalledTimes(2);
   });
 

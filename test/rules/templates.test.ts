@@ -93,8 +93,9 @@ test('no operation changes anything but its own subject', () =>
 
         if (aTemplate && operation === 'delete') {
           expect(after[subject]).toBeUndefined();
-          for (const record of Object.values(before))
+          for (const record of Object.values(before)) {
             if (record.templateId === aTemplate.id) record.templateId = null;
+          }
         }
         expect(without(after, subject)).toEqual(without(before, subject));
         if (source) expect(contentOf(after[subject])).toEqual(contentOf(before[source]));

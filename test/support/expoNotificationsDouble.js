@@ -36,8 +36,9 @@ const phone = {
   /** The titles that the user gets as banners by this time. */
   async bannersBy(time, { isAppOpen = false } = {}) {
     const behaviour = isAppOpen ? await phone.handler?.handleNotification() : undefined;
-    if (isAppOpen && !(behaviour?.shouldShowBanner && (!isAndroid || behaviour.shouldPlaySound)))
+    if (isAppOpen && !(behaviour?.shouldShowBanner && (!isAndroid || behaviour.shouldPlaySound))) {
       return [];
+    }
     const breaksThrough = ({ content, trigger }) =>
       isAndroid
         ? phone.channels.get(trigger.channelId)?.importance >= AndroidImportance.HIGH
@@ -87,8 +88,9 @@ module.exports = {
   getPermissionsAsync,
 
   async requestPermissionsAsync() {
-    if (phone.permission === 'unasked' && (!isAndroid || phone.channels.size > 0))
+    if (phone.permission === 'unasked' && (!isAndroid || phone.channels.size > 0)) {
       phone.permission = phone.answer;
+    }
     return getPermissionsAsync();
   },
 
@@ -99,14 +101,17 @@ module.exports = {
   },
 
   async scheduleNotificationAsync(request) {
-    if (!isAndroid && request.trigger.date <= Date.now())
+    if (!isAndroid && request.trigger.date <= Date.now()) {
       throw new Error('time interval must be greater than 0');
-    if (isAndroid && phone.alarms.size >= 500)
+    }
+    if (isAndroid && phone.alarms.size >= 500) {
       throw new Error('Maximum limit of concurrent alarms 500 reached');
+    }
     phone.requests.set(request.identifier, request);
     phone.alarms.add(request.identifier);
-    if (!isAndroid && phone.requests.size > 64)
+    if (!isAndroid && phone.requests.size > 64) {
       phone.requests.delete(phone.requests.keys().next().value);
+    }
     return request.identifier;
   },
 

@@ -14,8 +14,9 @@ export function fakeDisk(entries = {}) {
     onCall: undefined,
     getItem: call('read', (key) => {
       const row = rows.get(key) ?? null;
-      if (row && Buffer.byteLength(row) > LARGEST_READABLE_ROW)
+      if (row && Buffer.byteLength(row) > LARGEST_READABLE_ROW) {
         throw new Error('Row too big to fit into CursorWindow');
+      }
       return row;
     }),
     // Through UTF-8, as on a phone, where half of a surrogate pair does not survive.

@@ -52,8 +52,9 @@ function UnreadableNotice(): ReactNode {
       verb: 'Start fresh',
       isDestructive: true,
     });
-    if (isSure)
+    if (isSure) {
       await startFresh().catch(() => toast({ text: "Couldn't write to the phone's storage." }));
+    }
   }
 
   return (

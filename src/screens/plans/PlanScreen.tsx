@@ -23,8 +23,9 @@ function EditorOrDetail({ plan }: { plan: Plan }): ReactNode {
 
   // Turning past is left out: a draft whose target passes stays in the editor.
   const [statuses, setStatuses] = useState([plan.status]);
-  if (plan.status !== 'past' && plan.status !== statuses.at(-1))
+  if (plan.status !== 'past' && plan.status !== statuses.at(-1)) {
     setStatuses([...statuses, plan.status]);
+  }
   const isEditing = statuses.at(-1) === 'draft';
 
   return (

@@ -49,11 +49,9 @@ export function PlansScreen(tab: BottomTabScreenProps<TabRoutes, 'Plans'>): Reac
         renderItem={({ item, index }) => (
           <AgendaItem plan={item} above={plans[index - 1]} below={plans[index + 1]} />
         )}
-        // A row at a time, and a screen ahead: larger batches drop frames in a long history.
         initialNumToRender={6}
-        maxToRenderPerBatch={1}
-        updateCellsBatchingPeriod={16}
-        windowSize={3}
+        maxToRenderPerBatch={3}
+        windowSize={5}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <View className="gap-3">

@@ -1,9 +1,10 @@
 import { useAsk } from '@/components/Confirmation';
 import { useToast } from '@/components/Toast';
 import { formatTimeBeside, formatWait } from '@/helpers/formatTime';
+import type { Problem } from '@/helpers/outcome';
 import { MINUTE, floorTo } from '@/helpers/zone';
 import { activationProblem, targetOf } from '@/planning/plans';
-import type { Plan } from '@/planning/records';
+import type { Plan, Step } from '@/planning/records';
 import { startOf } from '@/planning/timeline';
 import { useApp } from '@/state/context';
 
@@ -12,9 +13,9 @@ export function useActivate(plan: Plan): () => Promise<boolean> {
   const { read, actions, device } = useApp();
   const ask = useAsk();
   const toast = useToast();
-  const steps = (): ReturnType<typeof read.steps> => read.steps(`plan:${plan.id}`);
+  const steps = (): readonly Step[] => read.steps(`plan:${plan.id}`);
 
-  function isRefused(problem: string | undefined): boolean {
+  function isRefused(problem: Problem): boolean {
     if (problem) toast({ text: problem });
     return Boolean(problem);
   }

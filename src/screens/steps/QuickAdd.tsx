@@ -15,7 +15,8 @@ import { useApp } from '@/state/context';
 
 import type { UnsentLine } from './useUnsentLine';
 
-const breaksIn = (text: string): number => text.split('\n').length;
+const rowsIn = (text: string): number => text.split('\n').length;
+const unbroken = (text: string): string => text.replace(/\n/g, '');
 
 const reading = (name: string, minutes: number): string => `${name} · ${formatDuration(minutes)}`;
 
@@ -70,8 +71,9 @@ export function QuickAdd({ owner, onUnsentLine, onTyping }: Props): ReactNode {
   // The field is multiline so that a pasted list keeps its lines. In a browser Enter then arrives
   // here too, as one more break, wherever the cursor is.
   function change(next: string): void {
-    if (breaksIn(next) > breaksIn(text))
-      return submit(next.length === text.length + 1 ? text : next);
+    if (rowsIn(next) > rowsIn(text)) {
+      return submit(unbroken(next) === unbroken(text) ? text : next);
+    }
     setText(next);
     setRefusal(undefined);
   }
@@ -85,7 +87,7 @@ export function QuickAdd({ owner, onUnsentLine, onTyping }: Props): ReactNode {
             placeholder="e.g. Shower 20"
             value={text}
             multiline
-            numberOfLines={Math.min(4, breaksIn(text))}
+            numberOfLines={Math.min(4, rowsIn(text))}
             submitBehavior="submit"
             enterKeyHint="next"
             onChangeText={change}
