@@ -31,7 +31,11 @@ async function iosPermission(): Promise<Permission> {
 }
 
 export function createPhoneReminders(): ReminderScheduler {
-  const permissionStatus = Platform.OS === 'android' ? androidPermission : iosPermission;
+  const readPermission = Platform.OS === 'android' ? androidPermission : iosPermission;
+  // Reminders are scheduled sixty at a time, and those share one question to the system.
+  let reading: Promise<Permission> | undefined;
+  const permissionStatus = (): Promise<Permission> =>
+    (reading ??= readPermission().finally(() => (reading = undefined)));
 
   // Without a handler nothing shows while the app is open, and without sound Android shows no banner.
   Notifications.setNotificationHandler({

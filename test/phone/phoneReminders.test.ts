@@ -68,6 +68,15 @@ describe('with permission', () => {
     },
   );
 
+  test('reminders scheduled together read the permission once, and later ones read it anew', async () => {
+    const schedule = (id) => reminders.schedule(id, null, at('17:25'), text);
+    phone.permissionReads = 0;
+    await Promise.all(['dinner', 'flight', 'run'].map(schedule));
+    expect(phone.permissionReads).toBe(1);
+    phone.permission = 'refused';
+    expect(await schedule('bake')).toBeNull();
+  });
+
   test('scheduling again replaces, and cancelling removes', async () => {
     const id = await reminders.schedule('dinner', 'shower', at('17:25'), text);
     await reminders.schedule('dinner', 'shower', at('17:25'), text);

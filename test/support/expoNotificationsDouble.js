@@ -20,6 +20,7 @@ const phone = {
       /** 'unasked', 'granted', 'refused' or, on iOS, 'provisional'. */
       permission: 'unasked',
       answer: 'granted',
+      permissionReads: 0,
       isFocusOn: false,
       channels: new Map(),
       requests: new Map(),
@@ -60,6 +61,7 @@ const phone = {
 };
 
 async function getPermissionsAsync() {
+  phone.permissionReads++;
   const granted = phone.permission === 'granted';
   const canAskAgain = phone.permission !== 'refused';
   if (isAndroid) return { status: granted ? 'granted' : 'denied', granted, canAskAgain };
