@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { hasStored, openDinner, records, showsRows } from '../acceptance/moves';
-import { numbered, plan, stored, template } from '../support/records';
+import { june, numbered, plan, stored, template } from '../support/records';
 import { test } from './app';
 import { centreOf, finger, mouse } from './pointers';
 
@@ -123,4 +123,19 @@ test('a drag lands right after a row above has grown', async ({ app, page }) => 
   await pointer.glide({ ...last, y: start.y });
   await pointer.up();
   await hasStored(app, 'steps', 'id', ['dinner-0', 'dinner-2', 'dinner-1']);
+});
+
+test('a press and a release within one frame leave no row lifted', async ({ app, page }) => {
+  await openDinner(app, { steps: numbered(20, 5) });
+  await app.control('Reorder Step 20').waitFor();
+  await app.control('Reorder Step 3').hover();
+  // The scroll leaves Reanimated waiting for a frame, and none runs while the clock is paused.
+  await page.clock.pauseAt(june(10, '12:30'));
+  await page.mouse.wheel(0, 5);
+  await page.waitForTimeout(300);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+  await app.tap(/^Step 2,/);
+  await app.holds('Name', 'Step 2');
 });
